@@ -1,0 +1,64 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    'lucide-react-native',
+    '@shopify/flash-list',
+    '@gorhom',
+    '@siteed',
+    '@dr.pogodin',
+    '@noble',
+    'uuid',
+    'immer',
+    '@reduxjs/toolkit',
+    'react-redux',
+];
+
+const commonOptions = {
+    moduleNameMapper: { '^~/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.dev-data/'],
+};
+
+const nodeOptions = {
+    ...commonOptions,
+    testEnvironment: 'node',
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: ['/node_modules/(?!(uuid|@noble|birpc)/)'],
+};
+
+const reactNativeOptions = {
+    ...commonOptions,
+    resolver: 'react-native-worklets/jest/resolver',
+    // lucide-react-native ships .mjs files, which the preset does not transform.
+    transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`, ...expoPreset.transformIgnorePatterns.slice(1)],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/screen-test-setup.ts'],
+};
+
+module.exports = {
+    // The first screen test compiles React Native when the transform cache is cold.
+    testTimeout: 120_000,
+    projects: [
+        {
+            ...nodeOptions,
+            displayName: 'services',
+            testMatch: ['**/*.test.ts'],
+            testPathIgnorePatterns: ['/node_modules/', '\\.(corpus|native)\\.test\\.ts$'],
+        },
+        { ...nodeOptions, displayName: 'corpus', testMatch: ['**/*.corpus.test.ts'] },
+        { ...nodeOptions, displayName: 'native', testMatch: ['**/*.native.test.ts'] },
+        {
+            ...reactNativeOptions,
+            displayName: 'screens',
+            preset: 'jest-expo',
+            testMatch: ['**/*.test.tsx'],
+            testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.tsx$'],
+        },
+        { ...reactNativeOptions, displayName: 'phone-ios', preset: 'jest-expo/ios', testMatch: ['**/*.phone.test.tsx'] },
+        { ...reactNativeOptions, displayName: 'phone-android', preset: 'jest-expo/android', testMatch: ['**/*.phone.test.tsx'] },
+    ],
+};
