@@ -1,0 +1,3 @@
+export const speechModelsMigration: string[] = [
+    'CREATE TABLE speech_models (id TEXT PRIMARY KEY NOT NULL, state TEXT NOT NULL, progress INTEGER NOT NULL, path TEXT, error TEXT)',
+];
