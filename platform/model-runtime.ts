@@ -47,3 +47,7 @@ export interface ModelRuntime {
     /** @param modelDirectory The directory that contains model.rootDirectory. */
     createRecognizer(model: CatalogModel, modelDirectory: string): ModelRecognizer;
 }
+
+export function listRequiredPaths(model: CatalogModel, modelDirectory: string): string[] {
+    return model.requiredFiles.map(fileName => `${modelDirectory}/${model.rootDirectory}/${fileName}`);
+}

@@ -19,3 +19,7 @@ export const speechModelsSlice = createSlice({
 export const { speechModelSaved, speechModelUpdated, speechModelRemoved } = speechModelsSlice.actions;
 
 export const { selectAll: selectAllSpeechModels } = adapter.getSelectors((state: RootState) => state.speechModels);
+
+export function selectSpeechModel(state: RootState, modelId: string): SpeechModel | undefined {
+    return state.speechModels.entities[modelId];
+}

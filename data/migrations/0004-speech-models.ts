@@ -1,3 +1,10 @@
 export const speechModelsMigration: string[] = [
-    'CREATE TABLE speech_models (id TEXT PRIMARY KEY NOT NULL, state TEXT NOT NULL, progress INTEGER NOT NULL, path TEXT, error TEXT)',
+    `CREATE TABLE speech_models (
+        id TEXT PRIMARY KEY NOT NULL,
+        state TEXT NOT NULL,
+        progress INTEGER NOT NULL,
+        path TEXT,
+        error TEXT,
+        is_mobile_data_allowed INTEGER NOT NULL DEFAULT 0
+    )`,
 ];
