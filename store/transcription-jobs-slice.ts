@@ -22,4 +22,6 @@ export const transcriptionJobsSlice = createSlice({
 
 export const { transcriptionJobSaved, transcriptionJobUpdated, transcriptionJobRemoved } = transcriptionJobsSlice.actions;
 
-export const { selectAll: selectAllTranscriptionJobs } = adapter.getSelectors((state: RootState) => state.transcriptionJobs);
+export function selectTranscriptionJob(state: RootState, recordingId: string): TranscriptionJob | undefined {
+    return state.transcriptionJobs.entities[recordingId];
+}

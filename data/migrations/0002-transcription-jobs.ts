@@ -6,6 +6,7 @@ export const transcriptionJobsMigration: string[] = [
         engine TEXT NOT NULL,
         model_id TEXT,
         is_retranscription INTEGER NOT NULL,
+        state_after_cancel TEXT NOT NULL,
         checkpoint_ms INTEGER NOT NULL,
         crash_count INTEGER NOT NULL
     )`,

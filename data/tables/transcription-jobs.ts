@@ -11,6 +11,8 @@ export const transcriptionJobs = sqliteTable('transcription_jobs', {
     modelId: text(),
     /** True when the job writes draft segments, which replace the transcript on completion. */
     isRetranscription: integer({ mode: 'boolean' }).notNull(),
+    /** The recording's transcriptState after a cancellation: 'done' when the job was to replace a complete transcript. */
+    stateAfterCancel: text({ enum: ['none', 'done'] }).notNull(),
     /** Audio before this offset is transcribed. */
     checkpointMs: integer().notNull(),
     /** Process terminations during the job since checkpointMs last advanced. */
@@ -18,3 +20,9 @@ export const transcriptionJobs = sqliteTable('transcription_jobs', {
 });
 
 export type TranscriptionJob = typeof transcriptionJobs.$inferSelect;
+
+type RequiredJobFields = Pick<TranscriptionJob, 'recordingId' | 'language' | 'engine' | 'modelId'>;
+
+export function createTranscriptionJob(fields: RequiredJobFields & Partial<TranscriptionJob>): TranscriptionJob {
+    return { id: fields.recordingId, isRetranscription: false, stateAfterCancel: 'none', checkpointMs: 0, crashCount: 0, ...fields };
+}

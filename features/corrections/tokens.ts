@@ -76,3 +76,8 @@ export function splitIntoTokens(text: string): Token[] {
     }
     return tokens;
 }
+
+/** Returns the tokens of text without its punctuation and symbols. */
+export function listSpokenTokens(text: string): Token[] {
+    return splitIntoTokens(text).filter(token => token.kind !== 'symbol');
+}

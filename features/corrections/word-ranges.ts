@@ -1,6 +1,6 @@
 import type { TextRange } from '~/utils/text-range';
 import { PhraseMatcher } from './phrase-matcher';
-import { splitIntoTokens, type Token } from './tokens';
+import { listSpokenTokens, type Token } from './tokens';
 
 /**
  * Returns the ranges that a long press selects, without the surrounding punctuation.
@@ -9,7 +9,7 @@ import { splitIntoTokens, type Token } from './tokens';
 export function findWordRanges(text: string): TextRange[] {
     const ranges: TextRange[] = [];
     let previousToken: Token | undefined;
-    for (const token of splitIntoTokens(text).filter(({ kind }) => kind !== 'symbol')) {
+    for (const token of listSpokenTokens(text)) {
         const isContinuation = previousToken?.kind === token.kind && previousToken.endIndex === token.startIndex;
         if (isContinuation) ranges[ranges.length - 1].endIndex = token.endIndex;
         else ranges.push({ startIndex: token.startIndex, endIndex: token.endIndex });
