@@ -12,11 +12,14 @@ const ESM_PACKAGES = [
     '@siteed',
     '@dr.pogodin',
     '@noble',
+    '@audio',
     'uuid',
     'immer',
     '@reduxjs/toolkit',
     'react-redux',
 ];
+
+const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const commonOptions = {
     moduleNameMapper: { '^~/(.*)$': '<rootDir>/$1' },
@@ -26,15 +29,19 @@ const commonOptions = {
 const nodeOptions = {
     ...commonOptions,
     testEnvironment: 'node',
-    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    transformIgnorePatterns: ['/node_modules/(?!(uuid|@noble|birpc)/)'],
+    transform: { '\\.m?[jt]s$': swcTransform },
+    transformIgnorePatterns: ['/node_modules/(?!(uuid|@noble|@audio|birpc)/)'],
 };
 
 const reactNativeOptions = {
     ...commonOptions,
     resolver: 'react-native-worklets/jest/resolver',
-    // lucide-react-native ships .mjs files, which the preset does not transform.
-    transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+    transform: {
+        // lucide-react-native ships .mjs files, which the preset does not transform.
+        '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'],
+        // The AAC decoder reads import.meta.url, which the preset compiles for Metro only.
+        '/node_modules/@audio/.+\\.js$': swcTransform,
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`, ...expoPreset.transformIgnorePatterns.slice(1)],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/screen-test-setup.ts'],
 };
