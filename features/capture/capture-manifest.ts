@@ -1,0 +1,74 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+import { CAPTURE_DIRECTORY } from '~/data/paths';
+import type { FileStorage } from '~/platform/file-storage';
+
+const manifestEntrySchema = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('start'), createdAt: z.number(), language: z.string() }),
+    z.object({ type: z.literal('part'), path: z.string() }),
+    // Each part adds encoder padding, so an offset from the start of the recording is known only after its frames are counted.
+    z.object({ type: z.literal('bookmark'), id: z.string(), partPath: z.string(), partOffsetMs: z.number(), createdAt: z.number() }),
+    z.object({ type: z.literal('interruption'), partPath: z.string(), cause: z.enum(['call', 'crash', 'error']) }),
+    z.object({ type: z.literal('stop') }),
+]);
+
+export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
+
+type EntryOfType<Type extends ManifestEntry['type']> = Extract<ManifestEntry, { type: Type }>;
+
+/** Skips a line that a crash or a full disk truncated. */
+function parseEntries(text: string): ManifestEntry[] {
+    return text.split('\n').flatMap(line => {
+        const [, entry] = attempt(() => manifestEntrySchema.parse(JSON.parse(line)));
+        return entry ?? [];
+    });
+}
+
+/** Everything that recovery needs to rebuild a recording without the database: a directory with a log of JSON lines and a marker file. */
+export class CaptureManifest {
+    readonly directory: string;
+    private readonly logPath: string;
+    private readonly syncMarkerPath: string;
+
+    constructor(
+        private readonly files: FileStorage,
+        readonly recordingId: string,
+        private readonly entries: ManifestEntry[] = [],
+    ) {
+        this.directory = `${CAPTURE_DIRECTORY}/${recordingId}`;
+        this.logPath = `${this.directory}/manifest.jsonl`;
+        this.syncMarkerPath = `${this.directory}/sync-allowed`;
+    }
+
+    /** Loads the log of an earlier process. A log without a stop entry ends in a crash. */
+    async loadEntries(): Promise<void> {
+        if (await this.files.getFileInfo(this.logPath)) this.entries.push(...parseEntries(await this.files.readText(this.logPath)));
+        const partPath = this.getPartPaths().at(-1);
+        if (partPath && this.getEntries('stop').length === 0) this.entries.push({ type: 'interruption', partPath, cause: 'crash' });
+    }
+
+    getEntries<Type extends ManifestEntry['type']>(type: Type): EntryOfType<Type>[] {
+        return this.entries.filter((entry): entry is EntryOfType<Type> => entry.type === type);
+    }
+
+    getPartPaths(): string[] {
+        return this.getEntries('part').map(entry => entry.path);
+    }
+
+    /** The write is issued before the call returns. The entry stays in memory when the write fails. */
+    async appendEntry(entry: ManifestEntry): Promise<void> {
+        this.entries.push(entry);
+        // The newline comes first, so that a truncated line cannot damage the next one.
+        await this.files.appendFile(this.logPath, `\n${JSON.stringify(entry)}`);
+    }
+
+    /** Local-only is stored as the absence of a file. Choosing it needs no free space, and a lost write never permits sync. */
+    async writeLocalOnly(isLocalOnly: boolean): Promise<void> {
+        if (isLocalOnly) await this.files.deletePath(this.syncMarkerPath);
+        else await this.files.writeFile(this.syncMarkerPath, '');
+    }
+
+    async readLocalOnly(): Promise<boolean> {
+        return (await this.files.getFileInfo(this.syncMarkerPath)) === null;
+    }
+}
