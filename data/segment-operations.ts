@@ -82,6 +82,12 @@ export function splitSegment(segment: Segment, characterIndex: number, secondSeg
     );
     return [
         { ...segment, ...sliceContent(segment, firstSlice), endMs: splitMs },
-        { ...segment, ...sliceContent(segment, secondSlice), id: secondSegmentId, startMs: splitMs },
+        {
+            ...segment,
+            ...sliceContent(segment, secondSlice),
+            id: secondSegmentId,
+            startMs: splitMs,
+            endMs: Math.max(splitMs, segment.endMs),
+        },
     ];
 }
