@@ -1,0 +1,1 @@
+export { RecordingDetailScreen as default } from '~/features/recording-detail/recording-detail-screen';

@@ -1,0 +1,39 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenScrollView } from '~/components/layout/screen';
+import { navigateBack, StackHeader } from '~/components/layout/screen-header';
+import { EmptyState } from '~/components/ui/empty-state';
+import { useAppSelector } from '~/store/hooks';
+import { selectRecording } from '~/store/recordings-slice';
+import { RecordingDetail } from './components/recording-detail';
+
+/** Returns null for a missing or malformed parameter, which a link from another app can contain. */
+function parsePositionMs(parameter: string | undefined): number | null {
+    return parameter && Number.isFinite(Number(parameter)) ? Number(parameter) : null;
+}
+
+export function RecordingDetailScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { id, positionMs } = useLocalSearchParams<{ id: string; positionMs?: string }>();
+    const recording = useAppSelector(state => selectRecording(state, id));
+    const isDeleted = recording !== undefined && recording.deletedAt !== null;
+
+    useFocusEffect(
+        useCallback(() => {
+            if (isDeleted) navigateBack();
+        }, [isDeleted]),
+    );
+
+    if (recording?.recState === 'saved')
+        return <RecordingDetail key={id} recording={recording} initialPositionMs={parsePositionMs(positionMs)} />;
+    return (
+        <Screen>
+            <StackHeader />
+            <ScreenScrollView>
+                <EmptyState icon={FileQuestionMark} title={t('detail.notFoundTitle')} message={t('detail.notFoundMessage')} />
+            </ScreenScrollView>
+        </Screen>
+    );
+}
