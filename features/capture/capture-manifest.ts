@@ -42,7 +42,8 @@ export class CaptureManifest {
 
     /** Loads the log of an earlier process. A log without a stop entry ends in a crash. */
     async loadEntries(): Promise<void> {
-        if (await this.files.getFileInfo(this.logPath)) this.entries.push(...parseEntries(await this.files.readText(this.logPath)));
+        // The parts of an unreadable log are recovered as orphans.
+        this.entries.push(...parseEntries(await this.files.readText(this.logPath).catch(() => '')));
         const partPath = this.getPartPaths().at(-1);
         if (partPath && this.getEntries('stop').length === 0) this.entries.push({ type: 'interruption', partPath, cause: 'crash' });
     }

@@ -111,9 +111,10 @@ export class CaptureService {
     }
 
     private handlePartEnd(reason: PartEndReason): void {
+        const endedPartPath = this.session?.manifest.getPartPaths().at(-1);
         void this.runCommand(['recording'], async session => {
             // The event waited behind commands that have since opened another part.
-            if (reason !== 'error' && this.core.platform.recorder.getStatus().isRecording) return;
+            if (endedPartPath && endedPartPath !== session.manifest.getPartPaths().at(-1)) return;
             showPausedAlert(this.core);
             if (reason === 'error') await this.failCapture(session);
             else await this.pauseCapture(session, reason === 'interrupted' ? 'interrupted' : null);
