@@ -24,13 +24,13 @@ interface ExportableKey {
 type CipherArguments<Bytes> = [algorithm: typeof CIPHER_NAME, key: Bytes, nonce: Bytes, options: typeof CIPHER_OPTIONS];
 
 /** The subset of the node:crypto API that this provider calls. react-native-quick-crypto implements it too. */
-interface CryptoModule<Bytes, Key> {
+interface CryptoModule<Bytes, PrivateKey, PublicKey> {
     randomBytes(byteCount: number): Uint8Array;
     createHash(algorithm: 'sha256'): Digest<Bytes>;
     createHmac(algorithm: 'sha256', key: Bytes): Digest<Bytes>;
-    createPrivateKey(input: { key: Bytes; format: 'der'; type: 'pkcs8' }): Key;
-    createPublicKey(input: NoInfer<Key> | { key: Bytes; format: 'der'; type: 'spki' }): Key;
-    diffieHellman(keys: { privateKey: NoInfer<Key>; publicKey: NoInfer<Key> }): Uint8Array | void;
+    createPrivateKey(input: { key: Bytes; format: 'der'; type: 'pkcs8' }): PrivateKey;
+    createPublicKey(input: NoInfer<PrivateKey> | { key: Bytes; format: 'der'; type: 'spki' }): PublicKey;
+    diffieHellman(keys: { privateKey: NoInfer<PrivateKey>; publicKey: NoInfer<PublicKey> }): Uint8Array | void;
     createCipheriv(...args: CipherArguments<Bytes>): Cipher<Bytes> & { getAuthTag(): Uint8Array };
     createDecipheriv(...args: CipherArguments<Bytes>): Cipher<Bytes> & { setAuthTag(tag: Bytes): unknown };
 }
@@ -45,8 +45,8 @@ function toUint8Array(bytes: Uint8Array): Uint8Array {
 }
 
 /** @param BufferClass The Buffer implementation that cryptoModule accepts. */
-export function createOpenSslCryptoProvider<Bytes extends Uint8Array, Key extends ExportableKey>(
-    cryptoModule: CryptoModule<NoInfer<Bytes>, Key>,
+export function createOpenSslCryptoProvider<Bytes extends Uint8Array, PrivateKey, PublicKey extends ExportableKey>(
+    cryptoModule: CryptoModule<NoInfer<Bytes>, PrivateKey, PublicKey>,
     BufferClass: BufferFactory<Bytes>,
 ): CryptoProvider {
     const toBuffer = (...parts: Uint8Array[]): Bytes => BufferClass.concat(parts);
@@ -56,7 +56,7 @@ export function createOpenSslCryptoProvider<Bytes extends Uint8Array, Key extend
         return toBuffer(Uint8Array.from(derPrefix), key);
     }
 
-    function importPrivateKey(privateKey: Uint8Array): Key {
+    function importPrivateKey(privateKey: Uint8Array): PrivateKey {
         return cryptoModule.createPrivateKey({ key: encodeKey(PKCS8_PREFIX, privateKey), format: 'der', type: 'pkcs8' });
     }
 
