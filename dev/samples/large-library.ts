@@ -1,11 +1,11 @@
 import { capitalize, chunk, range } from 'es-toolkit';
 import { Database } from '~/data/database';
 import { getAudioPath } from '~/data/paths';
-import { buildSegmentStatements } from '~/data/segment-queries';
 import { createRecording, recordings, type Recording } from '~/data/tables/recordings';
 import { createSegment, type Segment } from '~/data/tables/segments';
 import { buildUpserts } from '~/data/write-statements';
 import type { SqlStatement } from '~/platform/sql-connection';
+import { normalizeForSearch } from '~/utils/search-text';
 import { createNodePlatform } from '../fakes/node/node-platform';
 import { createWordGenerator } from './random-text';
 import { SAMPLES } from './sample-audio';
@@ -70,6 +70,26 @@ function generateRecording(recordingIndex: number, segments: Segment[], audioByt
     });
 }
 
+/** Binds all rows as one JSON parameter, which is much faster than the query builder for this many rows. */
+function buildSegmentInsert(segments: Segment[]): SqlStatement {
+    const rows = segments.map(({ id, recordingId, startMs, endMs, speakerKey, text, words }) => [
+        id,
+        recordingId,
+        startMs,
+        endMs,
+        speakerKey,
+        text,
+        normalizeForSearch(text),
+        words,
+    ]);
+    return {
+        sql: `INSERT INTO segments (id, recording_id, start_ms, end_ms, speaker_key, text, search_text, words, replacements, edited, is_draft)
+            SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, '[]', 0, 0
+            FROM json_each(?)`,
+        params: [JSON.stringify(rows)],
+    };
+}
+
 /** Returns the segment count of each recording, starting with the long one. */
 function distributeSegments(recordingCount: number, segmentCount: number, longDurationMs: number): number[] {
     const longSegmentCount = Math.ceil(longDurationMs / SEGMENT_INTERVAL_MS);
@@ -92,15 +112,12 @@ export async function writeLargeLibrary(options: LargeLibraryOptions): Promise<v
     try {
         await database.open();
         for (const recordingIndexes of chunk(range(recordingCount), RECORDINGS_PER_TRANSACTION)) {
-            const statements: SqlStatement[] = [];
-            for (const index of recordingIndexes) {
-                const segments = generateSegments(index, segmentCounts[index], generateWord);
-                const recording = generateRecording(index, segments, audio.length, generateWord);
-                await platform.files.writeFile(getAudioPath(recording.id, 'm4a'), audio);
-                statements.push(...buildUpserts(database, recordings, [recording]));
-                statements.push(...buildSegmentStatements(database, { upserted: segments, deletedIds: [] }));
-            }
-            await database.runTransaction(statements);
+            const transcripts = recordingIndexes.map(index => generateSegments(index, segmentCounts[index], generateWord));
+            const rows = transcripts.map((segments, index) =>
+                generateRecording(recordingIndexes[index], segments, audio.length, generateWord),
+            );
+            await Promise.all(rows.map(({ id }) => platform.files.writeFile(getAudioPath(id, 'm4a'), audio)));
+            await database.runTransaction([...buildUpserts(database, recordings, rows), buildSegmentInsert(transcripts.flat())]);
         }
         await database.runStatement('PRAGMA wal_checkpoint(TRUNCATE)');
     } finally {
