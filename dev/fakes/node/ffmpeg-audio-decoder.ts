@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { AudioDecodeError, DECODED_SAMPLE_RATE, type AudioDecoder, type DecodeRequest } from '~/platform/audio-decoder';
 import { deliverBlocks, requireAudioFile } from './decoded-blocks';
 import type { NodeFileStorage } from './node-file-storage';
+import { ProcessLifetime } from './process-lifetime';
 
 /** Only containers that a phone reads. This excludes playlists, which would make ffmpeg open other files and URLs. */
 const INPUT_ARGUMENTS = ['-v', 'error', '-format_whitelist', 'aac,aiff,amr,caf,flac,matroska,mov,mp3,ogg,wav'];
@@ -24,12 +25,17 @@ async function probeFile(absolutePath: string): Promise<z.infer<typeof probeSche
     }
 }
 
-async function* streamSamples(absolutePath: string, startMs: number): AsyncGenerator<Float32Array> {
+async function* streamSamples(absolutePath: string, startMs: number, lifetime: ProcessLifetime): AsyncGenerator<Float32Array> {
     const seekArguments = startMs > 0 ? ['-ss', (startMs / 1000).toFixed(6)] : [];
     const ffmpeg = spawn('ffmpeg', [...INPUT_ARGUMENTS, ...seekArguments, '-i', absolutePath, ...OUTPUT_ARGUMENTS], {
         stdio: ['ignore', 'pipe', 'ignore'],
     });
     const exitStatus = new Promise(resolve => ffmpeg.once('error', resolve).once('close', resolve));
+    const stopFfmpeg = (): void => {
+        ffmpeg.kill('SIGKILL');
+        ffmpeg.stdout.destroy();
+    };
+    const unsubscribe = lifetime.subscribeToTermination(stopFfmpeg);
     try {
         let pendingBytes = Buffer.alloc(0);
         for await (const chunk of ffmpeg.stdout) {
@@ -40,13 +46,17 @@ async function* streamSamples(absolutePath: string, startMs: number): AsyncGener
         }
         if ((await exitStatus) !== 0) throw new AudioDecodeError('decode-failed', `ffmpeg ended with exitStatus ${await exitStatus}`);
     } finally {
-        ffmpeg.kill('SIGKILL');
+        unsubscribe();
+        stopFfmpeg();
     }
 }
 
 /** Streams any phone audio format through ffmpeg. Memory use is independent of the file size. */
 export class FfmpegAudioDecoder implements AudioDecoder {
-    constructor(private readonly files: NodeFileStorage) {}
+    constructor(
+        private readonly files: NodeFileStorage,
+        private readonly lifetime = new ProcessLifetime(),
+    ) {}
 
     async readDurationMs(path: string): Promise<number | null> {
         const { streams, format } = await this.probeAudioFile(path);
@@ -56,7 +66,8 @@ export class FfmpegAudioDecoder implements AudioDecoder {
 
     async decodeFile(request: DecodeRequest): Promise<void> {
         await this.probeAudioFile(request.path);
-        await deliverBlocks(streamSamples(this.files.getAbsolutePath(request.path), request.startMs), request.startMs, request);
+        const chunks = streamSamples(this.files.getAbsolutePath(request.path), request.startMs, this.lifetime);
+        await this.lifetime.runNativeCall(() => deliverBlocks(chunks, request.startMs, request));
     }
 
     private async probeAudioFile(path: string): Promise<z.infer<typeof probeSchema>> {

@@ -55,7 +55,7 @@ export function createNodePlatform(options: NodePlatformOptions): NodePlatform {
     const files = new NodeFileStorage(dataDirectory, lifetime);
     const sqlite = new NodeSqlite(files, lifetime);
     const recorder = new NodeAudioRecorder({ files, clock, permissions: fakeDevice.permissions, lifetime });
-    const decoder = new DECODER_CLASSES[decoderKind](files);
+    const decoder = new DECODER_CLASSES[decoderKind](files, lifetime);
     const modelRecognizer = new RECOGNIZER_CLASSES[recognizerKind](files);
     modelRecognizer.acceptsEveryLanguage = true;
     modelRecognizer.maxWindowMs = Infinity;

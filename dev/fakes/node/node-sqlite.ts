@@ -29,6 +29,7 @@ export class NodeSqlite {
             return this.createConnection(new LibsqlDatabase(absolutePath));
         });
 
+    /** After close, libsql keeps the files open, without a transaction, until its statements are garbage-collected. */
     private createConnection(database: LibsqlDatabase.Database): SqlConnection {
         const { lifetime } = this;
         const unsubscribe = lifetime.subscribeToTermination(() => {
