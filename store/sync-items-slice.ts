@@ -10,9 +10,8 @@ export const syncItemsSlice = createSlice({
     name: 'syncItems',
     initialState: adapter.getInitialState(),
     reducers: {
-        syncItemSaved: adapter.setOne,
-        syncItemUpdated: adapter.updateOne,
-        syncItemRemoved: adapter.removeOne,
+        syncItemsSaved: adapter.setMany,
+        syncItemsRemoved: adapter.removeMany,
     },
     extraReducers: builder =>
         builder
@@ -20,6 +19,10 @@ export const syncItemsSlice = createSlice({
             .addCase(recordingsRemoved, (state, { payload }) => adapter.removeMany(state, findReferencingIds(state, payload))),
 });
 
-export const { syncItemSaved, syncItemUpdated, syncItemRemoved } = syncItemsSlice.actions;
+export const { syncItemsSaved, syncItemsRemoved } = syncItemsSlice.actions;
 
 export const { selectAll: selectAllSyncItems } = adapter.getSelectors((state: RootState) => state.syncItems);
+
+export function selectSyncItem(state: RootState, itemId: string): SyncItem | undefined {
+    return state.syncItems.entities[itemId];
+}

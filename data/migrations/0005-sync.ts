@@ -5,7 +5,10 @@ export const syncMigration: string[] = [
         public_key TEXT NOT NULL,
         state TEXT NOT NULL,
         is_code_verified INTEGER NOT NULL,
-        last_seen_at INTEGER NOT NULL
+        paired_at INTEGER NOT NULL,
+        last_seen_at INTEGER NOT NULL,
+        host TEXT NOT NULL,
+        port INTEGER NOT NULL
     )`,
     `CREATE TABLE sync_items (
         id TEXT PRIMARY KEY NOT NULL,
@@ -15,7 +18,8 @@ export const syncMigration: string[] = [
         total_bytes INTEGER NOT NULL,
         state TEXT NOT NULL,
         error TEXT,
-        attempts INTEGER NOT NULL
+        attempts INTEGER NOT NULL,
+        synced_revision INTEGER NOT NULL
     )`,
     'CREATE INDEX sync_items_by_recording ON sync_items (recording_id)',
     `CREATE TABLE desktop_results (
@@ -25,7 +29,9 @@ export const syncMigration: string[] = [
         action_items TEXT NOT NULL,
         completed_action_items TEXT NOT NULL,
         speakers TEXT NOT NULL,
+        speaker_turns TEXT NOT NULL,
         device_name TEXT NOT NULL,
+        revision INTEGER NOT NULL,
         received_at INTEGER NOT NULL
     )`,
     'CREATE INDEX desktop_results_by_recording ON desktop_results (recording_id)',

@@ -1,0 +1,62 @@
+import { noop } from 'es-toolkit';
+import type { Recording } from '~/data/tables/recordings';
+import { getSyncRowId } from '~/data/tables/sync';
+import type { CoreServices } from '~/features/core-services';
+import { selectTrustedDevices } from '~/store/paired-devices-slice';
+import type { RootState } from '~/store/store';
+import { selectSyncItem } from '~/store/sync-items-slice';
+import { watchState } from '~/store/watch-state';
+import { reapplySpeakerTurns } from './results/apply-result';
+import { canSendAudio, isUpdateDue } from './sync-rules';
+import { selectRecordingItems } from './sync-selectors';
+import type { SyncQueue } from './transfer/sync-queue';
+import type { SyncWorker } from './transfer/sync-worker';
+
+interface RecordingChange {
+    recording: Recording;
+    previous: Recording | undefined;
+}
+
+function listRecordingChanges({ recordings }: RootState, previousState: RootState): RecordingChange[] {
+    const previousById = previousState.recordings.entities;
+    const changedIds = recordings.ids.filter(id => recordings.entities[id] !== previousById[id]);
+    return changedIds.map(id => ({ recording: recordings.entities[id], previous: previousById[id] }));
+}
+
+/** Takes the desktops from previousState, which has none when the library is loaded. */
+function enqueueNewRecordings(queue: SyncQueue, changes: RecordingChange[], previousState: RootState): void {
+    if (!previousState.settings.isAutoSyncEnabled) return;
+    const recordings = changes
+        .filter(({ recording, previous }) => canSendAudio(recording) && !canSendAudio(previous))
+        .map(change => change.recording);
+    for (const device of selectTrustedDevices(previousState)) {
+        const recordingIds = recordings
+            .filter(({ id, createdAt }) => createdAt >= device.pairedAt && !selectSyncItem(previousState, getSyncRowId(id, device.id)))
+            .map(recording => recording.id);
+        if (recordingIds.length > 0) queue.enqueueRecordings(recordingIds, device.id);
+    }
+}
+
+function cancelDisallowedTransfers(queue: SyncQueue, changes: RecordingChange[]): void {
+    const disallowedChanges = changes.filter(({ recording, previous }) => !canSendAudio(recording) && canSendAudio(previous));
+    const recordingIds = new Set(disallowedChanges.map(change => change.recording.id));
+    if (recordingIds.size > 0) queue.removeItems(item => item.state !== 'done' && recordingIds.has(item.recordingId));
+}
+
+/** Reacts to the recordings that an action has changed. An action that changes none costs one comparison. */
+export function watchLibrary(core: CoreServices, queue: SyncQueue, worker: SyncWorker): void {
+    function handleStateChange(state: RootState, previousState: RootState): void {
+        if (state.recordings === previousState.recordings) return;
+        const changes = listRecordingChanges(state, previousState);
+        cancelDisallowedTransfers(queue, changes);
+        enqueueNewRecordings(queue, changes, previousState);
+        for (const { recording, previous } of changes) {
+            if (selectRecordingItems(state, recording.id).some(item => isUpdateDue(item, recording))) worker.requestRun();
+            // After a failed read the segments keep their speakers, and the user can still assign them.
+            if (previous?.transcriptState === 'running' && recording.transcriptState === 'done')
+                reapplySpeakerTurns(core, recording.id).catch(noop);
+        }
+    }
+
+    watchState(core.store, state => state, handleStateChange);
+}
