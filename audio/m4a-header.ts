@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { strToU8 } from 'fflate';
 import { concatBytes } from '~/utils/bytes';
 import { getAacDurationMs, getChannelCount, getSampleRate, SAMPLES_PER_AAC_FRAME } from './adts-header';
 
@@ -52,7 +53,7 @@ function encodeUint64(values: number[]): ByteList {
 }
 
 function encodeText(text: string): ByteList {
-    return [new TextEncoder().encode(text)];
+    return [strToU8(text, true)];
 }
 
 function countBytes(byteList: ByteList): number {

@@ -1,4 +1,11 @@
-import { createCaptureApp, getBookmarkOffsets, getCaptureState, recordAudio, waitForStatus } from '~/dev/testing/capture-fixtures';
+import {
+    createCaptureApp,
+    getBookmarkOffsets,
+    getCaptureState,
+    getNoticeMessages,
+    recordAudio,
+    waitForStatus,
+} from '~/dev/testing/capture-fixtures';
 import type { TestApp } from '~/dev/testing/create-test-app';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { selectAllRecordings } from '~/store/recordings-slice';
@@ -171,6 +178,14 @@ describe('change of sample rate', () => {
         expect(recordings.map(({ id }) => getBookmarkOffsets(app, id))).toEqual([[], [1000]]);
     });
 
+    test('is explained in a notice', async () => {
+        const app = await createCaptureApp();
+
+        await recordWithHeadset(app);
+
+        expect(getNoticeMessages(app)).toEqual([expect.stringContaining('separate recordings')]);
+    });
+
     test('keeps every recording local-only', async () => {
         const app = await createCaptureApp();
         await app.capture.setLocalOnly(true);
@@ -194,6 +209,17 @@ describe('warning', () => {
 
         expect(getCaptureState(app)).toMatchObject({ status: 'recording', problem: expectedProblem });
         expect(app.platform.haptics.patterns).toEqual(['start', 'warning']);
+    });
+
+    test('no-sound does not replace another warning before 10 s of silence', async () => {
+        const app = await createCaptureApp();
+        app.platform.recorder.isSilenced = true;
+        await recordAudio(app, 0);
+
+        app.platform.files.freeBytes = 40_000_000;
+        app.platform.clock.advance(9500);
+
+        expect(await waitUntil(() => getCaptureState(app).problem)).toBe('low-storage');
     });
 
     test('is cleared when sound returns', async () => {

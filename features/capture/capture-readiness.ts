@@ -19,7 +19,10 @@ export async function refreshReadiness(core: CoreServices): Promise<void> {
 /** Prompts for the microphone where needed, and resolves to whether a capture may start. */
 export async function requestReadiness(core: CoreServices): Promise<boolean> {
     if (!hasFreeBytes(await refreshFreeBytes(core), MIN_FREE_BYTES_TO_START)) return false;
-    const isGranted = (await core.platform.permissions.requestMicrophonePermission()) === 'granted';
+    const { permissions } = core.platform;
+    // On Android, a request can pause the activity even when it shows no prompt.
+    const isGranted =
+        (await permissions.getMicrophonePermission()) === 'granted' || (await permissions.requestMicrophonePermission()) === 'granted';
     // Android reports a first refusal as undetermined, and that user needs the explanation too.
     core.store.dispatch(captureChanged({ microphonePermission: isGranted ? 'granted' : 'denied' }));
     return isGranted;

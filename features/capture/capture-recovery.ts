@@ -42,8 +42,10 @@ export class CaptureRecovery {
         for (const file of unknownAudioFiles) await adoptAudioFile(this.core, file);
         this.removeRowsWithoutAudio(manifests);
         for (const manifest of manifests) this.addUnsavedCapture(manifest, 'saving');
-        void this.saveUnsavedCaptures().then(savedCount => {
-            if (savedCount + unknownAudioFiles.length > 0) this.showRecoveredNotice();
+        if (unknownAudioFiles.length > 0) this.showNotice('recovered');
+        void this.saveUnsavedCaptures().then(() => {
+            // The app opens on the library, where an unsaved capture would seem lost.
+            if (this.unsavedManifests.size > 0) this.showNotice('unsavedNotice');
         });
     }
 
@@ -53,8 +55,10 @@ export class CaptureRecovery {
     }
 
     /** Never rejects: a capture that fails again stays listed. */
-    async retryUnsavedCaptures(): Promise<void> {
-        if ((await this.saveUnsavedCaptures()) > 0) this.showRecoveredNotice();
+    saveUnsavedCaptures(): Promise<void> {
+        return this.mutex.runExclusive(async () => {
+            for (const manifest of [...this.unsavedManifests]) await this.saveUnsavedCapture(manifest);
+        });
     }
 
     private addUnsavedCapture(manifest: CaptureManifest, status: UnsavedCapture['status']): void {
@@ -64,28 +68,16 @@ export class CaptureRecovery {
         this.core.store.dispatch(unsavedCaptureChanged({ recordingId, status }));
     }
 
-    /** Resolves to the number of captures that had audio and were saved. */
-    private saveUnsavedCaptures(): Promise<number> {
-        return this.mutex.runExclusive(async () => {
-            let savedCount = 0;
-            for (const manifest of [...this.unsavedManifests]) {
-                if (await this.saveUnsavedCapture(manifest)) savedCount++;
-            }
-            return savedCount;
-        });
-    }
-
-    private async saveUnsavedCapture(manifest: CaptureManifest): Promise<boolean> {
+    private async saveUnsavedCapture(manifest: CaptureManifest): Promise<void> {
         const { recordingId } = manifest;
         this.core.store.dispatch(unsavedCaptureChanged({ recordingId, status: 'saving' }));
         try {
             const hasAudio = await saveCapture(this.core, manifest);
             this.unsavedManifests.delete(manifest);
             this.core.store.dispatch(unsavedCaptureRemoved(recordingId));
-            return hasAudio;
+            if (hasAudio) this.showNotice('recovered');
         } catch (error) {
             this.keepUnsavedCapture(manifest, error);
-            return false;
         }
     }
 
@@ -98,7 +90,7 @@ export class CaptureRecovery {
         if (staleIds.length > 0) this.core.store.dispatch(recordingsRemoved(staleIds));
     }
 
-    private showRecoveredNotice(): void {
-        this.core.notices.showNotice({ message: this.core.i18n.t('captureProblem.recovered') });
+    private showNotice(key: 'recovered' | 'unsavedNotice'): void {
+        this.core.notices.showNotice({ message: this.core.i18n.t(`captureProblem.${key}`) });
     }
 }

@@ -25,7 +25,7 @@ const MIN_PARTIAL_DURATION_MS = 1000;
  */
 export class CaptureService {
     readonly meter = new ObservableValue(EMPTY_METER_READING);
-    readonly recovery: CaptureRecovery;
+    private readonly recovery: CaptureRecovery;
     private readonly commandMutex = new Mutex();
     private session: CaptureSession | null = null;
     private monitor: PartMonitor | null = null;
@@ -40,15 +40,13 @@ export class CaptureService {
         await this.recovery.start();
         recorder.subscribeToPartEnd(reason => this.handlePartEnd(reason));
         lifecycle.subscribeToForeground(isForeground => {
-            if (!isForeground || this.session || this.getState().status === 'starting') return;
-            // The user may have granted the permission or freed space in another app.
-            void refreshReadiness(this.core);
-            void this.recovery.retryUnsavedCaptures();
+            // The user may have freed space or granted the permission in another app.
+            if (isForeground && this.canStartRecording()) void this.retryUnsavedCaptures();
         });
     }
 
     async startRecording(): Promise<void> {
-        if (this.session || this.getState().status === 'starting') return;
+        if (!this.canStartRecording()) return;
         this.updateState({ status: 'starting', problem: null });
         await this.commandMutex.runExclusive(async () => {
             const session = new CaptureSession(this.core);
@@ -99,9 +97,18 @@ export class CaptureService {
         await this.session?.setLocalOnly(isLocalOnly);
     }
 
+    async retryUnsavedCaptures(): Promise<void> {
+        await this.recovery.saveUnsavedCaptures();
+        await refreshReadiness(this.core);
+    }
+
     /** Copies captured audio into a temporary file that the caller deletes. Null when no audio follows startMs or the capture has stopped. */
     async extractLiveAudio(request: LiveAudioRequest): Promise<LiveAudio | null> {
         return this.session?.recordingId === request.recordingId ? this.session.liveAudio.extractAudio(request) : null;
+    }
+
+    private canStartRecording(): boolean {
+        return this.session === null && this.getState().status !== 'starting';
     }
 
     private runCommand<Result>(statuses: CaptureStatus[], command: (session: CaptureSession) => Promise<Result>): Promise<Result | null> {

@@ -3,6 +3,7 @@ import {
     createCaptureApp,
     getBookmarkOffsets,
     getCaptureState,
+    getNoticeMessages,
     listCaptureFiles,
     recordAudio,
     restartAndRecover,
@@ -68,7 +69,7 @@ describe('full disk during the merge', () => {
         const { app, recordingId } = await stopOnFullDisk();
 
         app.platform.files.isDiskFull = false;
-        await app.capture.recovery.retryUnsavedCaptures();
+        await app.capture.retryUnsavedCaptures();
 
         expect(app.getRecording(recordingId)).toMatchObject({ recState: 'saved', durationMs: expect.closeTo(2000, -2) });
     });
@@ -91,6 +92,14 @@ describe('full disk during the merge', () => {
 
         expect(app.store.getState().app.startupState).toBe('ready');
         expect(getCaptureState(app).unsavedCaptures[recordingId].status).toBe('storage-full');
+    });
+
+    test('is reported at the next start-up', async () => {
+        const { app } = await stopOnFullDisk();
+
+        await app.restart({ configure: platform => (platform.files.isDiskFull = true) });
+
+        expect(await waitUntil(() => getNoticeMessages(app)[0])).toMatch(/not in your library yet/);
     });
 
     test('does not block another capture', async () => {

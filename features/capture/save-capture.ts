@@ -83,6 +83,7 @@ export async function saveCapture(core: CoreServices, manifest: CaptureManifest,
     if (!recording) throw new Error(`The store has no recording with id ${manifest.recordingId}`);
     if (groups.length === 0) core.store.dispatch(recordingsRemoved([recording.id]));
     groups.forEach((group, index) => publishGroup(core, recording, group, audioFiles[index]));
+    if (groups.length > 1) core.notices.showNotice({ message: core.i18n.t('captureProblem.split') });
     // The parts are unlinked only after the commit. Persistence reports and retries a failed commit, and the next launch deletes them.
     deleteLibraryFiles(core, [...manifest.getPartPaths(), manifest.directory]).catch(noop);
     return groups.length > 0;

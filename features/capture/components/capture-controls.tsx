@@ -63,7 +63,7 @@ function MarkButton({ recordingId }: { recordingId: string }): ReactNode {
             </Text>
             {bookmarkCount > 0 && (
                 <Text variant="row" weight="regular" color="warning" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                    {formatNumber(bookmarkCount)}
+                    · {formatNumber(bookmarkCount)}
                 </Text>
             )}
         </SpringPressable>

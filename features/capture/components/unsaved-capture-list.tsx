@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '~/components/ui/button';
+import { Button } from '~/components/ui/button';
 import { Card } from '~/components/ui/card';
 import { Text } from '~/components/ui/text';
 import { useServices } from '~/features/services-context';
@@ -26,24 +25,15 @@ function UnsavedCaptureCard({ recordingId, status }: UnsavedCapture): ReactNode 
             <Text role="alert" variant="caption" color={status === 'saving' ? 'text-secondary' : 'warning'}>
                 {t(MESSAGE_KEYS[status])}
             </Text>
-            <ButtonRow className="pt-1">
-                <Button
-                    size="small"
-                    variant="tinted"
-                    icon={RotateCcw}
-                    label={t('actions.retry')}
-                    isBusy={status === 'saving'}
-                    onPress={() => capture.recovery.retryUnsavedCaptures()}
-                />
-                {status === 'storage-full' && (
-                    <Button
-                        size="small"
-                        variant="muted"
-                        label={t('capture.manageStorage')}
-                        onPress={() => router.push('/settings/storage')}
-                    />
-                )}
-            </ButtonRow>
+            <Button
+                size="small"
+                variant="tinted"
+                icon={RotateCcw}
+                label={t('actions.retry')}
+                isBusy={status === 'saving'}
+                onPress={() => capture.retryUnsavedCaptures()}
+                className="mt-1"
+            />
         </Card>
     );
 }
