@@ -35,6 +35,11 @@ const nodeOptions = {
 
 const reactNativeOptions = {
     ...commonOptions,
+    moduleNameMapper: {
+        ...commonOptions.moduleNameMapper,
+        // The entry that Metro uses. In the CommonJS build, worklets capture the whole react-native module and evaluate its getters.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
         // lucide-react-native ships .mjs files, which the preset does not transform.

@@ -6,14 +6,16 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const EXPECTED_ERROR_MESSAGES = [
-    // babel-jest leaves some gesture callbacks untransformed that Metro turns into worklets.
-    'Some of the callbacks in the gesture are worklets',
-    // Services dispatch from their own asynchronous work, which no act call can enclose.
-    'not wrapped in act(',
-];
+function suppressMessage(method: 'error' | 'warn', expectedText: string): void {
+    const logMessage = console[method];
+    console[method] = (...args: unknown[]): void => {
+        if (!String(args[0]).includes(expectedText)) logMessage(...args);
+    };
+}
 
-const logError = console.error;
-console.error = (...args: unknown[]): void => {
-    if (!EXPECTED_ERROR_MESSAGES.some(message => String(args[0]).includes(message))) logError(...args);
-};
+// Services dispatch from their own asynchronous work, which no act call can enclose.
+suppressMessage('error', 'not wrapped in act(');
+// The bottom sheet looks for a native view, which the test renderer does not create.
+suppressMessage('warn', "Couldn't find the scrollable node handle id");
+// babel-jest leaves some gesture callbacks untransformed that Metro turns into worklets.
+suppressMessage('error', 'Some of the callbacks in the gesture are worklets');
