@@ -13,6 +13,8 @@ export class Database {
             const rows = await this.runStatement(sql, params);
             return { rows: method === 'get' ? rows[0] : rows };
         },
+        // The driver reads casing only from its third parameter.
+        undefined,
         { casing: 'snake_case' },
     );
 

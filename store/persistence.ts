@@ -9,6 +9,7 @@ import { buildStateStatements, hasPersistentChanges } from './state-statements';
 import type { AppStore, RootState } from './store';
 
 export const COMMIT_INTERVAL_MS = 1000;
+const RETRY_DELAY_MS = 1000;
 
 /** A write to a table that the store does not mirror. It is dropped when its recording is removed first. */
 interface QueuedWrite {
@@ -27,6 +28,7 @@ interface PersistenceDependencies {
     database: Database;
     clock: Clock;
     lifecycle: AppLifecycle;
+    commitIntervalMs: number;
 }
 
 /** A transaction failed. Its changes stay in memory and are retried. */
@@ -34,7 +36,7 @@ export class CommitError extends Error {
     override readonly name = 'CommitError';
 }
 
-/** Writes store changes and queued writes to SQLite in one transaction, at most once per COMMIT_INTERVAL_MS in the foreground. */
+/** Writes store changes and queued writes to SQLite in one transaction, at most once per commitIntervalMs in the foreground. */
 export class Persistence {
     private committedState: RootState | null = null;
     private readonly queuedWrites: QueuedWrite[] = [];
@@ -94,8 +96,8 @@ export class Persistence {
             for (const waiter of this.waiters.splice(0)) waiter.resolve();
             return;
         }
-        const { clock, lifecycle } = this.dependencies;
-        const delayMs = this.lastCommitStartMs + COMMIT_INTERVAL_MS - clock.getMonotonicMs();
+        const { clock, lifecycle, commitIntervalMs } = this.dependencies;
+        const delayMs = this.lastCommitStartMs + commitIntervalMs - clock.getMonotonicMs();
         // Android suspends timers in the background, and either system can terminate a background process without notice.
         if (delayMs <= 0 || !lifecycle.isForeground()) void this.commitChanges();
         else this.startCommitTimer(delayMs);
@@ -122,7 +124,7 @@ export class Persistence {
 
         if (error) {
             for (const waiter of this.waiters.splice(0)) waiter.reject(error);
-            this.startCommitTimer(COMMIT_INTERVAL_MS);
+            this.startCommitTimer(RETRY_DELAY_MS);
         } else {
             for (const waiter of this.waiters.splice(0, coveredWaiterCount)) waiter.resolve();
             this.scheduleCommit();

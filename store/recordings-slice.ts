@@ -23,6 +23,8 @@ export const recordingsSlice = createSlice({
             if (SYNCED_FIELDS.some(field => field in changes && changes[field] !== recording[field])) recording.revision++;
             Object.assign(recording, changes);
         },
+        /** For fields that sync does not send. */
+        recordingsUpdated: adapter.updateMany,
         transcriptChanged(state, { payload: { id, previewText } }: PayloadAction<{ id: string; previewText: string }>) {
             const recording = state.entities[id];
             if (!recording) return;
@@ -45,7 +47,7 @@ export const recordingsSlice = createSlice({
             }),
 });
 
-export const { recordingAdded, recordingUpdated, transcriptChanged } = recordingsSlice.actions;
+export const { recordingAdded, recordingUpdated, recordingsUpdated, transcriptChanged } = recordingsSlice.actions;
 
 /** Every recording in insertion order, including a running capture and Recently deleted. */
 export const { selectAll: selectAllRecordings } = adapter.getSelectors((state: RootState) => state.recordings);
@@ -61,4 +63,13 @@ export function isInLibrary(recording: Recording): boolean {
 /** The recordings that the Library tab lists, newest first. */
 export const selectLibraryRecordings = createSelector(selectAllRecordings, recordings =>
     recordings.filter(isInLibrary).sort((first, second) => second.createdAt - first.createdAt),
+);
+
+export type DeletedRecording = Recording & { deletedAt: number };
+
+/** The recordings in Recently deleted, most recently deleted first. */
+export const selectDeletedRecordings = createSelector(selectAllRecordings, recordings =>
+    recordings
+        .filter((recording): recording is DeletedRecording => recording.deletedAt !== null)
+        .sort((first, second) => second.deletedAt - first.deletedAt),
 );

@@ -17,9 +17,11 @@ export interface SheetAction {
 interface ActionSheetProps extends SheetVisibilityProps {
     title: string;
     actions: SheetAction[];
+    /** Shown above the actions. */
+    children?: ReactNode;
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactNode {
     function runAction(action: SheetAction): void {
         sheetProps.onClose();
         action.onPress();
@@ -27,6 +29,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
     return (
         <Sheet {...sheetProps}>
+            {children}
             <View>
                 {actions.map(action => (
                     <ListRow

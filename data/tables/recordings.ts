@@ -1,5 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+export const MAX_TITLE_LENGTH = 300;
+
 export type Engine = 'system' | 'model';
 
 export type TranscriptError =

@@ -15,6 +15,10 @@ export interface Settings {
     isAutoSyncEnabled: boolean;
     /** Nothing uses the local network until this is true. */
     hasVisitedSyncTab: boolean;
+    /** True once this database has its own sync key. iOS keeps the keychain across reinstalls. */
+    hasSyncIdentity: boolean;
+    /** True from a permanent deletion until its text is erased from the search index and the write-ahead log. */
+    hasUnerasedText: boolean;
     isAppLockEnabled: boolean;
     /** True from a reload for a new layout direction until that direction is in effect. */
     hasReloadedForDirection: boolean;
@@ -31,6 +35,8 @@ export const DEFAULT_SETTINGS: Settings = {
     isSkipSilenceEnabled: false,
     isAutoSyncEnabled: true,
     hasVisitedSyncTab: false,
+    hasSyncIdentity: false,
+    hasUnerasedText: false,
     isAppLockEnabled: false,
     hasReloadedForDirection: false,
 };
