@@ -1,14 +1,26 @@
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type BackendModule, type i18n } from 'i18next';
+// Hermes has no Intl.PluralRules, and without it i18next selects wrong plural forms silently.
+import 'intl-pluralrules';
 import { english } from './english';
 import { FALLBACK_LANGUAGE_CODE } from './languages';
+import { LOCALES } from './locale-index';
 
+const bundledLocaleBackend: BackendModule = {
+    type: 'backend',
+    init: () => undefined,
+    read: (languageCode, _namespace, callback) =>
+        callback(null, languageCode === 'en' ? english : (LOCALES[languageCode]?.loadStrings() ?? {})),
+};
+
+/** Evaluates only the files of languageCode and English. changeLanguage evaluates another one synchronously. */
 export function createI18n(languageCode: string): i18n {
-    const instance = createInstance();
+    const instance = createInstance().use(bundledLocaleBackend);
     void instance.init({
         lng: languageCode,
         fallbackLng: FALLBACK_LANGUAGE_CODE,
+        load: 'currentOnly',
         initAsync: false,
-        resources: { en: { translation: english } },
+        // React escapes text itself.
         interpolation: { escapeValue: false },
     });
     return instance;

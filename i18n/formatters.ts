@@ -17,6 +17,8 @@ export interface Formatters {
     formatDay(timestamp: number, nowTimestamp: number): string;
     /** Today, Yesterday, or Jan 5. */
     formatShortDay(timestamp: number, nowTimestamp: number): string;
+    /** Jan 5 */
+    formatMonthAndDay(timestamp: number): string;
     /** Jan 5, 2027, 2:05 PM */
     formatDateTime(timestamp: number): string;
     /** The language's name in itself, or the tag when it is unknown. */
@@ -77,6 +79,7 @@ export function createFormatters({ language, t, uses24HourClock }: FormatterOpti
         formatDay: (timestamp, nowTimestamp) =>
             formatRelativeDay(timestamp, nowTimestamp, { weekday: 'long', month: 'long', day: 'numeric' }),
         formatShortDay: (timestamp, nowTimestamp) => formatRelativeDay(timestamp, nowTimestamp, { month: 'short', day: 'numeric' }),
+        formatMonthAndDay: timestamp => formatDate(timestamp, { month: 'short', day: 'numeric' }),
         formatDateTime: timestamp => formatDate(timestamp, { year: 'numeric', month: 'short', day: 'numeric', ...timeOptions }),
         formatLanguageName: languageTag => findInterfaceLanguage(languageTag)?.name ?? languageTag,
         formatSpeakerName(speakerKey, speakerNames) {

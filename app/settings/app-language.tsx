@@ -1,0 +1,1 @@
+export { AppLanguageScreen as default } from '~/features/interface-language/app-language-screen';
