@@ -37,6 +37,7 @@ export async function transferArchive(context: DownloadContext): Promise<void> {
     let retryCount = 0;
     let isSizeChecked = false;
 
+    reportOffset(offset);
     while (offset < context.model.sizeBytes) {
         try {
             if (!isSizeChecked) await checkRemoteSize(context);

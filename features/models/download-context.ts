@@ -20,6 +20,8 @@ export interface DownloadContext extends Pick<CoreServices, 'platform' | 'native
     signal: AbortSignal;
     /** Aborts signal when the download may not use the current connection. */
     checkConnection(): Promise<void>;
+    /** Aborts signal during a capture. */
+    checkCapture(): void;
     reportProgress(progress: DownloadProgress): void;
 }
 

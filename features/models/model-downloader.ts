@@ -5,6 +5,7 @@ import type { ModelErrorCode, SpeechModel } from '~/data/tables/speech-models';
 import { StorageFullError } from '~/platform/file-storage';
 import type { CatalogModel } from '~/platform/model-runtime';
 import type { ConnectionType } from '~/platform/network';
+import { selectCaptureRecordingId } from '~/store/capture-slice';
 import { settingsChanged } from '~/store/settings-slice';
 import {
     selectAllSpeechModels,
@@ -13,6 +14,7 @@ import {
     speechModelSaved,
     speechModelUpdated,
 } from '~/store/speech-models-slice';
+import { watchState } from '~/store/watch-state';
 import { ObservableValue } from '~/utils/observable-value';
 import type { CoreServices } from '../core-services';
 import { ModelDownloadError, type DownloadContext, type DownloadProgress } from './download-context';
@@ -21,7 +23,7 @@ import { installModel, isModelInstalled } from './model-installation';
 import { getModelPaths } from './model-paths';
 
 /** The transfer's share of SpeechModel.progress. Extraction has the rest. */
-const TRANSFER_PERCENT = 90;
+export const TRANSFER_PERCENT = 90;
 
 export function isConnectionAllowed(connectionType: ConnectionType, speechModel: SpeechModel): boolean {
     return connectionType === 'wifi' || (connectionType === 'cellular' && speechModel.isMobileDataAllowed);
@@ -36,9 +38,10 @@ function getErrorCode(error: unknown): ModelErrorCode {
     return error instanceof StorageFullError ? 'storage-full' : 'install-failed';
 }
 
-/** Installs the models whose state is 'downloading', one at a time. A model keeps that state while it waits for an allowed connection. */
+/** Installs the models whose state is 'downloading', one at a time. A paused download keeps that state. */
 export class ModelDownloader {
-    readonly connectionType = new ObservableValue<ConnectionType>('none');
+    /** The last known type. A download queries the system again before each request. */
+    readonly connectionType = new ObservableValue<ConnectionType>('wifi');
     readonly activeDownload = new ObservableValue<(DownloadProgress & { modelId: string }) | null>(null);
     private abortController: AbortController | null = null;
     private readonly queueMutex = new Mutex();
@@ -54,9 +57,9 @@ export class ModelDownloader {
         for (const modelId of union(directoryNames, store.getState().speechModels.ids)) {
             if (await this.isOrphaned(modelId)) await this.deleteModel(modelId);
         }
-        this.connectionType.setValue(await platform.network.getConnectionType());
         platform.network.subscribeToConnectionType(connectionType => this.connectionType.setValue(connectionType));
         this.connectionType.subscribe(() => this.restartTransfer());
+        watchState(store, selectCaptureRecordingId, () => this.scheduleDownloads());
         this.scheduleDownloads();
     }
 
@@ -135,6 +138,8 @@ export class ModelDownloader {
         const context = this.createContext(model, abortController);
         this.abortController = abortController;
         this.activeDownload.setValue({ modelId, phase: 'transferring', fraction: 0 });
+        // iOS suspends the app, and the download with it, when the screen locks.
+        const releaseWakeLock = this.core.platform.systemUi.keepScreenAwake();
         try {
             // Files without a committed row are deleted at the next start.
             await this.core.persistence.waitForCommit();
@@ -147,6 +152,7 @@ export class ModelDownloader {
             // Discards native progress events that arrive after the run.
             abortController.abort();
             this.activeDownload.setValue(null);
+            releaseWakeLock();
         }
     }
 
@@ -163,6 +169,9 @@ export class ModelDownloader {
                 this.connectionType.setValue(await platform.network.getConnectionType());
                 const speechModel = this.getSpeechModel(model.id);
                 if (!speechModel || !isConnectionAllowed(this.connectionType.getValue(), speechModel)) abortController.abort();
+            },
+            checkCapture: () => {
+                if (selectCaptureRecordingId(this.core.store.getState()) !== null) abortController.abort();
             },
             reportProgress: progress => {
                 if (abortController.signal.aborted) return;

@@ -1,16 +1,14 @@
 import { difference } from 'es-toolkit';
 import type { FileStorage } from '~/platform/file-storage';
 import { listRequiredPaths, type CatalogModel } from '~/platform/model-runtime';
+import { MIN_FREE_BYTES_TO_START } from '../capture/storage-limits';
 import { transferArchive } from './archive-transfer';
 import { getArchiveSize, ModelDownloadError, throwIfAborted, type DownloadContext } from './download-context';
 import { getModelPaths } from './model-paths';
 
-/** Stays free during an installation, so that a recording can still start. */
-const RESERVED_BYTES = 200e6;
-
-/** Returns the free space that an installation needs: the archive and its extracted files exist at the same time. */
+/** The archive and its extracted files exist at the same time, and a recording must still be able to start. */
 export function getRequiredFreeBytes(model: CatalogModel): number {
-    return model.sizeBytes + model.weightBytes + model.unusedBytes + RESERVED_BYTES;
+    return model.sizeBytes + model.weightBytes + model.unusedBytes + MIN_FREE_BYTES_TO_START;
 }
 
 async function listFilePaths(files: FileStorage, directory: string): Promise<string[]> {
@@ -87,6 +85,9 @@ export async function installModel(context: DownloadContext): Promise<void> {
         await files.deletePath(paths.installedDirectory);
         await checkFreeSpace(context);
         await transferArchive(context);
+        // A capture keeps the app running in the background, where iOS terminates it for sustained CPU use.
+        context.checkCapture();
+        throwIfAborted(context);
         await verifyChecksum(context);
         await installArchive(context);
     }

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { Screen, ScreenScrollView } from '~/components/layout/screen';
 import { StackHeader } from '~/components/layout/screen-header';
 import { RowCard, SectionTitle } from '~/components/ui/card';
-import { IconTile } from '~/components/ui/icon-tile';
 import { ListRow, NavigationRow } from '~/components/ui/list-row';
 import { Text } from '~/components/ui/text';
 import { useServices } from '../services-context';
@@ -21,7 +19,7 @@ export function AboutScreen(): ReactNode {
             <StackHeader title={t('about.title')} />
             <ScreenScrollView>
                 <View className="items-center pb-6 pt-3">
-                    <IconTile icon={AudioLines} size={72} />
+                    <Image aria-hidden source={require('../../assets/icon.png')} style={{ width: 76, height: 76, borderRadius: 18 }} />
                     <Text variant="heading" className="mt-3">
                         Keepsaid
                     </Text>

@@ -22,8 +22,8 @@ export function SpokenLanguageScreen(): ReactNode {
     const [query, setQuery] = useState('');
     const matches = searchLanguages(query);
     const unfilteredSections: CardSection<InterfaceLanguage>[] = [
-        { title: t('settings.suggested'), items: listDistinctLanguages([selectedTag, ...device.getPreferredLanguages()]) },
-        { title: t('settings.allLanguages'), items: matches },
+        { title: t('appLanguage.suggested'), items: listDistinctLanguages([selectedTag, ...device.getPreferredLanguages()]) },
+        { title: t('appLanguage.allLanguages'), items: matches },
     ];
 
     function selectLanguage(languageTag: string): void {
@@ -34,7 +34,7 @@ export function SpokenLanguageScreen(): ReactNode {
     return (
         <Screen>
             <StackHeader title={t('settings.spokenLanguage')} />
-            <SearchField label={t('settings.searchLanguages')} value={query} onChangeText={setQuery} className="mx-4 my-1" />
+            <SearchField label={t('appLanguage.search')} value={query} onChangeText={setQuery} className="mx-4 my-1" />
             {matches.length === 0 ? (
                 <View>
                     <EmptyState icon={SearchX} title={t('common.noResults')} />

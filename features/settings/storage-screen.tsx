@@ -34,7 +34,7 @@ export function StorageScreen(): ReactNode {
                 <RowCard>
                     <NavigationRow
                         icon={Trash}
-                        title={t('storageUsage.recentlyDeleted')}
+                        title={t('deleted.title')}
                         value={deletedBytes > 0 ? formatBytes(deletedBytes) : undefined}
                         onPress={() => router.navigate('/recently-deleted')}
                     />

@@ -20,7 +20,7 @@ function CaptureBadge(): ReactNode {
     if (status === 'idle' || status === 'saving') return null;
     if (status === 'paused' || status === 'failed' || problem)
         return <Badge icon={TriangleAlert} tone="warning" label={t('appLock.checkRecording')} />;
-    return <Badge icon={Circle} isIconFilled tone="danger" label={t('appLock.recording')} />;
+    return <Badge icon={Circle} isIconFilled tone="danger" label={t('capture.recording')} />;
 }
 
 export function LockScreen(): ReactNode {

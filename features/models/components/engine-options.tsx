@@ -25,13 +25,14 @@ export function EngineOptions({ language, choice, onSelect }: EngineOptionsProps
 
     const { catalog, speechModels, systemLanguages } = availability;
     const hasSystemLanguage = findSystemTag(language, systemLanguages.installed) !== undefined;
+    const unavailableKey = findSystemTag(language, systemLanguages.installable) ? 'engine.needsPack' : 'engine.lacksLanguage';
     const readyModels = catalog.filter(model => speechModels.some(({ id, state }) => id === model.id && state === 'ready'));
     return (
         <View role="radiogroup" aria-label={t('engine.title')}>
             <RadioRow
                 icon={Smartphone}
                 title={t('engine.system')}
-                description={t(hasSystemLanguage ? 'engine.systemHint' : 'engine.lacksLanguage')}
+                description={t(hasSystemLanguage ? 'engine.systemHint' : unavailableKey)}
                 disabled={!hasSystemLanguage}
                 isSelected={choice?.engine === 'system'}
                 onPress={() => onSelect(createEnginePreference(null))}

@@ -50,7 +50,7 @@ export function MissingEngineBanner({ language }: { language: string }): ReactNo
 
     const { catalog, speechModels, systemLanguages } = availability;
     const requestedModel = rankModels(catalog, language).find(model => speechModels.some(({ id }) => id === model.id));
-    if (requestedModel) return <ModelCard model={requestedModel} language={language} />;
+    if (requestedModel) return <ModelCard model={requestedModel} language={language} className="border border-control" />;
     const systemTag = findSystemTag(language, systemLanguages.installable);
     return systemTag ? <LanguagePackOffer language={language} systemTag={systemTag} /> : <ModelOffer language={language} />;
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
@@ -76,21 +77,32 @@ function ModelBadges({ model, language, isReady, isInUse }: ModelCardProps & { i
     return badges.some(Boolean) && <View className="flex-row flex-wrap gap-1.5">{badges}</View>;
 }
 
-export function ModelCard({ model, language }: ModelCardProps): ReactNode {
-    const { t } = useTranslation();
+/** One Text per item, so that a line never breaks inside one and right-to-left text cannot reorder them. */
+function ModelFacts({ model }: { model: CatalogModel }): ReactNode {
     const { formatBytes } = useFormatters();
+    return (
+        <View accessible className="flex-row flex-wrap gap-x-1">
+            {[model.name, '·', formatBytes(model.sizeBytes), '·', model.license].map((text, index) => (
+                <Text key={index} variant="caption" color="text-secondary">
+                    {text}
+                </Text>
+            ))}
+        </View>
+    );
+}
+
+export function ModelCard({ model, language, className }: ModelCardProps & { className?: string }): ReactNode {
+    const { t } = useTranslation();
     const speechModel = useAppSelector(state => selectSpeechModel(state, model.id));
     const choice = useEngineChoice(language);
     const isInUse = choice?.engine === 'model' && choice.model.id === model.id;
     const isReady = speechModel?.state === 'ready';
     return (
-        <Card role="group" aria-label={model.name} className="gap-2 py-3.5">
+        <Card role="group" aria-label={model.name} className={clsx('gap-2 py-3.5', className)}>
             <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-                <View className="min-w-36 flex-1">
+                <View className="min-w-[58%] flex-1">
                     <Text variant="row">{getModelSummary(t, model)}</Text>
-                    <Text variant="caption" color="text-secondary">
-                        {[model.name, formatBytes(model.sizeBytes), model.license].join(' · ')}
-                    </Text>
+                    <ModelFacts model={model} />
                 </View>
                 <ModelActions model={model} state={speechModel?.state ?? 'absent'} canSelect={!isInUse && hasLanguage(model, language)} />
             </View>

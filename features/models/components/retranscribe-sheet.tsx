@@ -90,7 +90,7 @@ function RetranscribeForm({ recordingId, language, onChangeLanguage, onClose }: 
             </Text>
             <ButtonRow>
                 <Button variant="secondary" label={t('actions.cancel')} onPress={onClose} />
-                <Button label={t('retranscribe.start')} disabled={!choice || isSubmitting} onPress={submitRequest} />
+                <Button label={t('transcription.start')} disabled={!choice || isSubmitting} onPress={submitRequest} />
             </ButtonRow>
         </>
     );
@@ -107,7 +107,7 @@ function OpenRetranscribeSheet({ recording, onClose }: { recording: Recording; o
     }
 
     return (
-        <Sheet isOpen onClose={onClose} title={t(isPickingLanguage ? 'settings.spokenLanguage' : 'retranscribe.title')}>
+        <Sheet isOpen onClose={onClose} title={t(isPickingLanguage ? 'settings.spokenLanguage' : 'detail.retranscribe')}>
             {isPickingLanguage ? (
                 <SheetLanguagePicker selectedTag={language} onSelect={selectLanguage} />
             ) : (

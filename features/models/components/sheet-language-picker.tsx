@@ -29,7 +29,7 @@ export function SheetLanguagePicker({ selectedTag, onSelect }: SheetLanguagePick
     const languages = query.trim() === '' ? listDistinctLanguages(suggestedTags) : searchLanguages(query);
     return (
         <>
-            <TextField label={t('settings.searchLanguages')} autoCorrect={false} returnKeyType="search" onChangeText={setQuery} />
+            <TextField label={t('appLanguage.search')} autoCorrect={false} returnKeyType="search" onChangeText={setQuery} />
             <View role="radiogroup" aria-label={t('settings.spokenLanguage')} className="min-h-72">
                 {languages.slice(0, MAX_ROW_COUNT).map(language => (
                     <SpokenLanguageRow key={language.code} language={language} selectedTag={selectedTag} onSelect={onSelect} />

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { SpeechModel } from '~/data/tables/speech-models';
 import { useObservable } from '~/hooks/use-observable';
 import type { CatalogModel } from '~/platform/model-runtime';
+import { selectCaptureRecordingId } from '~/store/capture-slice';
+import { useAppSelector } from '~/store/hooks';
 import { useFormatters } from '../../interface-language/use-formatters';
 import { useServices } from '../../services-context';
-import { isConnectionAllowed } from '../model-downloader';
+import { isConnectionAllowed, TRANSFER_PERCENT } from '../model-downloader';
 import { getRequiredFreeBytes } from '../model-installation';
 
 const MIN_DISPLAYED_REMAINING_MS = 1000;
@@ -21,10 +23,12 @@ export function useDownloadStatus(model: CatalogModel, speechModel: SpeechModel)
     const { models } = useServices();
     const connectionType = useObservable(models.connectionType);
     const activeDownload = useObservable(models.activeDownload);
+    const isCapturing = useAppSelector(selectCaptureRecordingId) !== null;
     const progress = activeDownload?.modelId === model.id ? activeDownload : null;
 
     if (speechModel.error) return { message: t(`modelErrors.${speechModel.error}`, { size: formatBytes(getRequiredFreeBytes(model)) }) };
     if (progress && progress.phase !== 'transferring') return { message: t(`models.${progress.phase}`) };
+    if (isCapturing && speechModel.progress >= TRANSFER_PERCENT) return { message: t('transcription.afterCapture') };
     if (connectionType === 'none') return { message: t('models.waitingForNetwork') };
     if (!isConnectionAllowed(connectionType, speechModel)) return { message: t('models.waitingForWifi'), needsMobileDataConsent: true };
     if (!progress) return { message: t('models.queued') };

@@ -11,5 +11,5 @@ export function useEngineLabel(language: string): string {
     if (!availability) return t('common.loading');
     if (choice) return choice.engine === 'model' ? choice.model.name : t('engine.system');
     if (findSystemTag(language, availability.systemLanguages.installable)) return t('engine.needsPack');
-    return t(availability.catalog.some(model => hasLanguage(model, language)) ? 'engine.needsModel' : 'engine.unsupported');
+    return t(availability.catalog.some(model => hasLanguage(model, language)) ? 'transcriptBadge.needsModel' : 'engine.unsupported');
 }

@@ -46,7 +46,7 @@ export function AppearanceSection(): ReactNode {
             <RowCard>
                 <NavigationRow
                     icon={Languages}
-                    title={t('settings.appLanguage')}
+                    title={t('appLanguage.title')}
                     value={formatLanguageName(i18n.language)}
                     onPress={() => router.navigate('/settings/app-language')}
                 />

@@ -25,7 +25,7 @@ function LiveTranscriptRow({ language }: { language: string }): ReactNode {
     return (
         <SwitchRow
             icon={Captions}
-            title={t('settings.liveTranscript')}
+            title={t('liveTranscript.title')}
             description={t(needsModel ? 'settings.liveTranscriptNeedsModel' : 'settings.liveTranscriptHint')}
             isOn={isEnabled}
             onChange={isLiveTranscriptEnabled => dispatch(settingsChanged({ isLiveTranscriptEnabled }))}
