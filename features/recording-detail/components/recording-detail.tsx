@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Screen } from '~/components/layout/screen';
 import type { Recording } from '~/data/tables/recordings';
@@ -12,8 +12,8 @@ import { useTranscript } from '../hooks/use-transcript';
 import { useTranscriptSearch } from '../hooks/use-transcript-search';
 import { DetailSheets } from '../sheets/detail-sheets';
 import type { SheetRequest } from '../sheets/sheet-request';
-import type { TranscriptListRef } from '../transcript/list-scrolling';
 import { buildTranscriptItems } from '../transcript/transcript-items';
+import { TranscriptScroller } from '../transcript/transcript-scroller';
 import { DetailHeader } from './detail-header';
 import { FindBar } from './find-bar';
 import { FollowButton } from './follow-button';
@@ -39,10 +39,15 @@ export function RecordingDetail({ recording, initialPositionMs }: RecordingDetai
     const audioAvailability = useAudioAvailability(recording);
     const hasAudio = audioAvailability === 'available';
 
-    const listRef = useRef<TranscriptListRef>(null);
-    const search = useTranscriptSearch(listRef, items);
+    const [scroller] = useState(() => new TranscriptScroller());
+    const search = useTranscriptSearch(scroller, items);
     const isSearching = search.query !== null;
-    const follower = useFollowPlayback({ listRef, items, position: playback.positions.getPosition(recordingId), isSuspended: isSearching });
+    const follower = useFollowPlayback({
+        scroller,
+        items,
+        position: playback.positions.getPosition(recordingId),
+        isSuspended: isSearching,
+    });
     const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
     const [isTitleInHeader, setIsTitleInHeader] = useState(false);
 
@@ -84,7 +89,7 @@ export function RecordingDetail({ recording, initialPositionMs }: RecordingDetai
                 {transcript.loadState !== 'loading' && (
                     <TranscriptList
                         {...commonProps}
-                        listRef={listRef}
+                        scroller={scroller}
                         transcript={transcript}
                         items={items}
                         search={search}

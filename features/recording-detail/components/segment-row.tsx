@@ -11,6 +11,9 @@ import { getInitialSelection } from '../editing/word-selection';
 import { SegmentHeader, type SegmentHeaderProps } from './segment-header';
 import { SegmentText } from './segment-text';
 
+/** Keeps the text from dimming under a finger that starts to scroll. */
+const PRESS_DELAY_MS = 80;
+
 interface SegmentRowProps extends Omit<SegmentHeaderProps, 'isActive'> {
     activeUntilMs: number;
     direction: Direction;
@@ -62,6 +65,7 @@ export const SegmentRow = memo(function SegmentRow({
                 accessibilityActions={[{ name: 'openActions', label: t('segment.actions') }]}
                 onAccessibilityAction={openActions}
                 className="px-3 pb-2.5 active:opacity-60"
+                unstable_pressDelay={PRESS_DELAY_MS}
                 onPress={hasAudio ? () => onPlayFrom(segment.startMs) : undefined}
                 onPressOut={() => (touchedTokenRef.current = undefined)}
                 onLongPress={handleLongPress}>

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { Text as NativeText, type GestureResponderHandlers, type TextStyle } from 'react-native';
 import { DirectionView, type Direction } from '~/components/ui/direction-view';
-import { Text } from '~/components/ui/text';
 import type { Segment } from '~/data/tables/segments';
 import type { Token } from '~/features/corrections/tokens';
 import { useThemeColors, type ThemeColors } from '~/theme/colors';
+import { TEXT_VARIANTS } from '~/theme/typography';
 import { findMatchRanges } from '~/utils/search-text';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 import { buildTextSpans, type TextSpan } from '../transcript/text-spans';
@@ -50,7 +50,9 @@ export function SegmentText({ segment, direction, query, onTouchToken, ...highli
     };
     return (
         <DirectionView direction={direction}>
-            <Text variant="transcript" style={{ writingDirection: direction }} {...observeTouchStart(() => onTouchToken(undefined))}>
+            <NativeText
+                style={[TEXT_VARIANTS.transcript, { color: colors.text, writingDirection: direction }]}
+                {...observeTouchStart(() => onTouchToken(undefined))}>
                 {spans.map(span => (
                     <NativeText
                         key={span.startIndex}
@@ -59,7 +61,7 @@ export function SegmentText({ segment, direction, query, onTouchToken, ...highli
                         {segment.text.slice(span.startIndex, span.endIndex)}
                     </NativeText>
                 ))}
-            </Text>
+            </NativeText>
         </DirectionView>
     );
 }

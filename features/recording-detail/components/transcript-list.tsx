@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { Recording } from '~/data/tables/recordings';
 import { useFormatters } from '~/features/interface-language/use-formatters';
 import { useServices } from '~/features/services-context';
@@ -8,15 +9,15 @@ import type { PlaybackFollower } from '../hooks/use-follow-playback';
 import type { Transcript } from '../hooks/use-transcript';
 import type { TranscriptSearch } from '../hooks/use-transcript-search';
 import type { OpenSheet } from '../sheets/sheet-request';
-import type { TranscriptListRef } from '../transcript/list-scrolling';
 import { findActiveItemIndex, type TranscriptItem } from '../transcript/transcript-items';
+import type { TranscriptScroller } from '../transcript/transcript-scroller';
 import { InterruptionMarker } from './interruption-marker';
 import { RecordingSummary } from './recording-summary';
 import { SegmentRow } from './segment-row';
 import { TranscriptFooter } from './transcript-footer';
 
 interface TranscriptListProps {
-    listRef: RefObject<TranscriptListRef | null>;
+    scroller: TranscriptScroller;
     recording: Recording;
     transcript: Transcript;
     items: TranscriptItem[];
@@ -31,10 +32,15 @@ interface TranscriptListProps {
 
 /** The scrolling body of the screen. It opens at the playback position, so mount it only after the transcript has loaded. */
 export function TranscriptList(props: TranscriptListProps): ReactNode {
-    const { listRef, recording, transcript, items, hasAudio, search, follower, onPlayFrom, onOpenSheet, onScroll } = props;
+    const { scroller, recording, transcript, items, hasAudio, search, follower, onPlayFrom, onOpenSheet, onScroll } = props;
     const { playback } = useServices();
     const { formatSpeakerName } = useFormatters();
     const [initialItemIndex] = useState(() => findActiveItemIndex(items, playback.positions.getPosition(recording.id).getValue()));
+
+    function handleDragStart(): void {
+        Keyboard.dismiss();
+        follower.stopFollowing();
+    }
 
     function renderItem({ item, index }: { item: TranscriptItem; index: number }): ReactElement {
         if (item.kind === 'interruption') return <InterruptionMarker interruption={item.interruption} />;
@@ -56,7 +62,7 @@ export function TranscriptList(props: TranscriptListProps): ReactNode {
 
     return (
         <FlashList
-            ref={listRef}
+            ref={list => scroller.attachList(list)}
             testID="transcript"
             data={items}
             renderItem={renderItem}
@@ -64,9 +70,8 @@ export function TranscriptList(props: TranscriptListProps): ReactNode {
             getItemType={item => item.kind}
             initialScrollIndex={initialItemIndex > 0 ? initialItemIndex : undefined}
             keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
             onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
-            onScrollBeginDrag={follower.stopFollowing}
+            onScrollBeginDrag={handleDragStart}
             ListHeaderComponent={<RecordingSummary recording={recording} onOpenSheet={onOpenSheet} />}
             ListFooterComponent={
                 <TranscriptFooter recording={recording} transcript={transcript} hasAudio={hasAudio} onOpenSheet={onOpenSheet} />

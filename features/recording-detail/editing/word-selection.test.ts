@@ -1,6 +1,6 @@
 import { createTimedSegment } from '~/dev/testing/timed-segment';
 import { listSpokenTokens } from '~/features/corrections/tokens';
-import { getInitialSelection, getSplitIndex, toggleToken } from './word-selection';
+import { getInitialSelection, getSplitIndex, listTokensWithPunctuation, toggleToken } from './word-selection';
 
 const sliceText = (text, range) => text.slice(range.startIndex, range.endIndex);
 
@@ -47,4 +47,9 @@ test.each([
     ['他说：“走吧”', 2, '“走吧”'],
 ])('getSplitIndex splits %s at token %d before %s', (text, tokenIndex, expectedText) => {
     expect(text.slice(getSplitIndex(text, listSpokenTokens(text)[tokenIndex])).trim()).toBe(expectedText);
+});
+
+test('listTokensWithPunctuation includes trailing punctuation only', () => {
+    const text = 'Yes. “Who called?”';
+    expect(listTokensWithPunctuation(text).map(token => sliceText(text, token))).toEqual(['Yes.', 'Who', 'called?”']);
 });

@@ -1,5 +1,5 @@
 import type { Segment } from '~/data/tables/segments';
-import type { Token } from '~/features/corrections/tokens';
+import { listSpokenTokens, type Token } from '~/features/corrections/tokens';
 import { findWordRanges } from '~/features/corrections/word-ranges';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 
@@ -19,6 +19,14 @@ export function toggleToken(tokens: TextRange[], selection: TextRange, token: Te
     const isAtEdge = token.startIndex <= selection.startIndex || token.endIndex >= selection.endIndex;
     const selectedTokens = isAtEdge && otherTokens.length > 0 ? otherTokens : [token];
     return { startIndex: selectedTokens[0].startIndex, endIndex: selectedTokens[selectedTokens.length - 1].endIndex };
+}
+
+/** Extends each token over the punctuation that follows it, which shows where a sentence ends. */
+export function listTokensWithPunctuation(text: string): Token[] {
+    return listSpokenTokens(text).map((token, index, tokens) => {
+        const [punctuation] = text.slice(token.endIndex, tokens.at(index + 1)?.startIndex).split(/\s/);
+        return { ...token, endIndex: token.endIndex + punctuation.length };
+    });
 }
 
 /** Returns the index at which a segment splits so that token starts the second part. An opening quotation mark stays with token. */

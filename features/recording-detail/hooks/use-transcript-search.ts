@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useState, type RefObject } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { findMatchRanges } from '~/utils/search-text';
 import type { TextRange } from '~/utils/text-range';
-import { getItemRegion, scrollToRegion, type TranscriptListRef } from '../transcript/list-scrolling';
 import type { TranscriptItem } from '../transcript/transcript-items';
+import type { TranscriptScroller } from '../transcript/transcript-scroller';
 
 interface TranscriptMatch extends TextRange {
     itemIndex: number;
@@ -30,19 +30,19 @@ function findMatches(items: TranscriptItem[], query: string): TranscriptMatch[] 
 }
 
 /** Finds text in the open transcript and keeps the current match near the top of the list, above the keyboard. */
-export function useTranscriptSearch(listRef: RefObject<TranscriptListRef | null>, items: TranscriptItem[]): TranscriptSearch {
+export function useTranscriptSearch(scroller: TranscriptScroller, items: TranscriptItem[]): TranscriptSearch {
     const [query, setQuery] = useState<string | null>(null);
     const [selectedIndex, setSelectedIndex] = useState(0);
-    const matches = useMemo(() => (query ? findMatches(items, query) : []), [items, query]);
+    const deferredQuery = useDeferredValue(query);
+    const matches = useMemo(() => (deferredQuery ? findMatches(items, deferredQuery) : []), [items, deferredQuery]);
     const matchIndex = Math.max(0, Math.min(selectedIndex, matches.length - 1));
     const currentMatch = matches.at(matchIndex);
 
     const itemIndex = currentMatch?.itemIndex;
     const textFraction = currentMatch?.textFraction ?? 0;
     useEffect(() => {
-        const list = listRef.current;
-        if (list && itemIndex !== undefined) void scrollToRegion(list, getItemRegion(list, itemIndex, textFraction), false);
-    }, [listRef, itemIndex, textFraction]);
+        if (itemIndex !== undefined) void scroller.scrollToRegion(scroller.getRegion(itemIndex, textFraction), false);
+    }, [scroller, itemIndex, textFraction]);
 
     return {
         query,

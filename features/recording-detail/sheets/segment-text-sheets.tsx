@@ -6,7 +6,7 @@ import { TextPromptSheet } from '~/components/ui/text-prompt-sheet';
 import { listSpokenTokens, type Token } from '~/features/corrections/tokens';
 import { TokenPicker } from '../components/token-picker';
 import { findCurrentSegment, setSegmentText, splitAtIndex } from '../editing/transcript-edits';
-import { getInitialSelection, getSplitIndex } from '../editing/word-selection';
+import { getInitialSelection, getSplitIndex, listTokensWithPunctuation } from '../editing/word-selection';
 import { useEditTranscript } from '../hooks/use-edit-transcript';
 import type { SegmentSheetProps } from './sheet-request';
 
@@ -37,7 +37,7 @@ export function EditSegmentSheet({ recording, segments, segment, onClose }: Segm
 export function SplitSegmentSheet({ recording, segment, onClose }: SegmentSheetProps): ReactNode {
     const { t } = useTranslation();
     const editTranscript = useEditTranscript(recording.id);
-    const tokens = listSpokenTokens(segment.text);
+    const tokens = listTokensWithPunctuation(segment.text);
 
     function splitBeforeToken(token: Token): void {
         onClose();
