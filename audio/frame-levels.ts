@@ -5,27 +5,32 @@ export const SAMPLES_PER_MS = DECODED_SAMPLE_RATE / 1000;
 export const FRAME_MS = 20;
 export const FRAME_SAMPLE_COUNT = FRAME_MS * SAMPLES_PER_MS;
 
-/** The difference of samples this far apart peaks at 1 kHz, which favors vowels over rumble and removes a DC offset. */
-const SAMPLE_STRIDE = 8;
-/** -90 dBFS, the quantization noise of 16-bit audio. Gives digital silence a finite level. */
-const MIN_POWER = 1e-9;
+const GROUP_SAMPLE_COUNT = 8;
+/** -96 dBFS, below the quantization noise of 16-bit audio. Gives digital silence a finite level. */
+const MIN_POWER = 2.5e-10;
+
+/**
+ * Returns the power of the differences between the means of consecutive sample groups.
+ * That is a band-pass filter from about 300 to 1,200 Hz, which keeps vowels and rejects rumble and hiss.
+ */
+function measureVoicePower(samples: Float32Array, startIndex: number): number {
+    const endIndex = startIndex + FRAME_SAMPLE_COUNT;
+    let previousSum = 0;
+    let energy = 0;
+    for (let index = startIndex; index < endIndex; index += GROUP_SAMPLE_COUNT) {
+        // Unrolled, because an inner loop doubles the cost on Hermes.
+        const firstHalfSum = samples[index] + samples[index + 1] + samples[index + 2] + samples[index + 3];
+        const sum = firstHalfSum + samples[index + 4] + samples[index + 5] + samples[index + 6] + samples[index + 7];
+        if (index > startIndex) energy += (sum - previousSum) * (sum - previousSum);
+        previousSum = sum;
+    }
+    return energy / (FRAME_SAMPLE_COUNT * GROUP_SAMPLE_COUNT);
+}
 
 /** Returns the level in dBFS of each complete frame of samples. */
 export function measureFrameLevels(samples: Float32Array): number[] {
-    const levelsDb: number[] = [];
-    for (let endIndex = FRAME_SAMPLE_COUNT; endIndex <= samples.length; endIndex += FRAME_SAMPLE_COUNT) {
-        const startIndex = endIndex - FRAME_SAMPLE_COUNT;
-        let previousSample = samples[startIndex];
-        let energy = 0;
-        for (let index = startIndex + SAMPLE_STRIDE; index < endIndex; index += SAMPLE_STRIDE) {
-            const sample = samples[index];
-            const difference = sample - previousSample;
-            energy += difference * difference;
-            previousSample = sample;
-        }
-        levelsDb.push(10 * Math.log10((energy * SAMPLE_STRIDE) / FRAME_SAMPLE_COUNT + MIN_POWER));
-    }
-    return levelsDb;
+    const frameIndexes = range(Math.floor(samples.length / FRAME_SAMPLE_COUNT));
+    return frameIndexes.map(frameIndex => 10 * Math.log10(measureVoicePower(samples, frameIndex * FRAME_SAMPLE_COUNT) + MIN_POWER));
 }
 
 /** 100 ms on each side. A quiet stretch of that length is a gap between words, and a shorter one can be a stop consonant. */

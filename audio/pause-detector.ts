@@ -18,12 +18,14 @@ const STEP_FRAME_COUNT = STEP_MS / FRAME_MS;
 const HISTORY_STEP_COUNT = 20;
 const LOOKAHEAD_STEP_COUNT = 2;
 
-const LOW_QUANTILE = 0.2;
+const LOW_QUANTILE = 0.1;
 const HIGH_QUANTILE = 0.8;
+/** A quantile of the steps rather than their minimum, so that a dropout does not lower the noise floor. */
+const NOISE_FLOOR_QUANTILE = 0.2;
 /** The threshold is this fraction of the way from the noise floor to the loudest nearby sound, within the two margins. */
 const MARGIN_RATIO = 0.3;
-const MIN_MARGIN_DB = 4;
-const MAX_MARGIN_DB = 10;
+const MIN_MARGIN_DB = 3.5;
+const MAX_MARGIN_DB = 14;
 /** A sound shorter than 100 ms is a click or a keystroke. */
 const MIN_RUN_FRAME_COUNT = 5;
 
@@ -41,7 +43,7 @@ function createStep(levelsDb: number[]): Step {
 }
 
 function computeThresholdDb(steps: Step[]): number {
-    const noiseFloorDb = getQuantile(sortAscending(steps.map(step => step.lowLevelDb)), LOW_QUANTILE);
+    const noiseFloorDb = getQuantile(sortAscending(steps.map(step => step.lowLevelDb)), NOISE_FLOOR_QUANTILE);
     const loudestLevelDb = Math.max(...steps.map(step => step.highLevelDb));
     return noiseFloorDb + clamp((loudestLevelDb - noiseFloorDb) * MARGIN_RATIO, MIN_MARGIN_DB, MAX_MARGIN_DB);
 }

@@ -12,7 +12,7 @@ const NO_LANGUAGES: SystemLanguages = { installed: [], installable: [] };
 
 /** Chooses the engine for a job, and keeps at most one model in memory. */
 export class EngineProvider {
-    /** iOS lists every supported language as installed, and reveals only during recognition which of them are not on the device. */
+    /** Languages that the system lists as installed but rejected during recognition, as iOS does when dictation is turned off. */
     private readonly unavailableSystemTags = new Set<string>();
     private loadedModel: { modelId: string; recognizer: ModelRecognizer } | null = null;
 

@@ -1,8 +1,10 @@
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Banner } from '~/components/ui/banner';
 import { Card } from '~/components/ui/card';
 import { DirectionView, type Direction } from '~/components/ui/direction-view';
 import { Icon } from '~/components/ui/icon';
@@ -115,11 +117,7 @@ export function LiveTranscriptCard({ recordingId }: { recordingId: string }): Re
                         hasBookmark={hasBookmarkBetween(segment.startMs, visibleSegments[index + 1]?.startMs)}
                     />
                 ))}
-                {hasFailed && (
-                    <Text role="alert" color="warning">
-                        {t('liveTranscript.failed')}
-                    </Text>
-                )}
+                {hasFailed && <Banner icon={CircleAlert} message={t('liveTranscript.failed')} />}
                 {!hasFailed && segments.length === 0 && <Text color="text-secondary">{t('liveTranscript.empty')}</Text>}
             </FollowingScrollView>
         </Card>

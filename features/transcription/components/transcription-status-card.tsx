@@ -29,6 +29,11 @@ interface MessageCardProps {
     children: ReactNode;
 }
 
+interface FailureCardProps {
+    recording: Recording;
+    job: TranscriptionJob | undefined;
+}
+
 function MessageCard({ icon, tone, title, message, children }: MessageCardProps): ReactNode {
     return (
         <Card className="gap-3.5 py-4">
@@ -55,7 +60,11 @@ function NotTranscribedCard({ recording }: { recording: Recording }): ReactNode 
         ? t('transcription.stopped', { percent: formatPercent(recording.transcriptProgress) })
         : t('transcriptBadge.none');
     return (
-        <MessageCard icon={AudioLines} tone="info" title={title} message={t('transcription.onDevice')}>
+        <MessageCard
+            icon={AudioLines}
+            tone="info"
+            title={title}
+            message={isPartial ? t('transcription.restPending') : t('transcription.onDevice')}>
             <Button
                 label={isPartial ? t('transcription.continue') : t('transcription.start')}
                 onPress={() => transcription.queueRecording(recording.id)}
@@ -64,32 +73,41 @@ function NotTranscribedCard({ recording }: { recording: Recording }): ReactNode 
     );
 }
 
-function FailureCard({ recording, job }: { recording: Recording; job: TranscriptionJob | undefined }): ReactNode {
+function CancelButton({ recordingId }: { recordingId: string }): ReactNode {
+    const { t } = useTranslation();
+    const { transcription } = useServices();
+    return <Button variant="secondary" label={t('actions.cancel')} onPress={() => transcription.cancelTranscription(recordingId)} />;
+}
+
+function NeedsModelCard({ recording, job }: FailureCardProps): ReactNode {
+    const { t } = useTranslation();
+    const { transcription } = useServices();
+    const openModels = (): void => router.push({ pathname: '/settings/models', params: { language: (job ?? recording).language } });
+    return (
+        <MessageCard icon={Languages} tone="warning" title={t('transcriptBadge.needsModel')} message={t('transcriptError.needs-model')}>
+            {job?.isRetranscription ? (
+                <CancelButton recordingId={recording.id} />
+            ) : (
+                <Button variant="secondary" label={t('actions.retry')} onPress={() => transcription.queueRecording(recording.id)} />
+            )}
+            <Button label={t('transcription.getModel')} onPress={openModels} />
+        </MessageCard>
+    );
+}
+
+function FailureCard({ recording, job }: FailureCardProps): ReactNode {
     const { t } = useTranslation();
     const { transcription } = useServices();
     const error = recording.transcriptError ?? 'engine-failed';
-    const needsModel = error === 'needs-model';
-    const needsPermission = error === 'permission-denied';
-    const openModels = (): void => router.push({ pathname: '/settings/models', params: { language: (job ?? recording).language } });
+    if (error === 'needs-model') return <NeedsModelCard recording={recording} job={job} />;
     return (
-        <MessageCard
-            icon={needsModel ? Languages : CircleAlert}
-            tone={needsModel ? 'warning' : 'danger'}
-            title={needsModel ? t('transcriptBadge.needsModel') : t('transcriptBadge.failed')}
-            message={t(`transcriptError.${error}`)}>
-            {job?.isRetranscription && (
-                <Button variant="secondary" label={t('actions.cancel')} onPress={() => transcription.cancelTranscription(recording.id)} />
-            )}
-            {needsPermission ? (
+        <MessageCard icon={CircleAlert} tone="danger" title={t('transcriptBadge.failed')} message={t(`transcriptError.${error}`)}>
+            {job?.isRetranscription && <CancelButton recordingId={recording.id} />}
+            {error === 'permission-denied' ? (
                 <Button label={t('transcription.allowAccess')} onPress={() => transcription.requestRecognizerPermission()} />
             ) : (
-                <Button
-                    variant={needsModel ? 'secondary' : 'primary'}
-                    label={t('actions.retry')}
-                    onPress={() => transcription.queueRecording(recording.id)}
-                />
+                <Button label={t('actions.retry')} onPress={() => transcription.queueRecording(recording.id)} />
             )}
-            {needsModel && <Button label={t('transcription.getModel')} onPress={openModels} />}
         </MessageCard>
     );
 }
@@ -98,10 +116,10 @@ function FailureCard({ recording, job }: { recording: Recording; job: Transcript
 export function TranscriptionStatusCard({ recordingId }: { recordingId: string }): ReactNode {
     const recording = useAppSelector(state => selectRecording(state, recordingId));
     const job = useAppSelector(state => selectTranscriptionJob(state, recordingId));
-    if (!recording || recording.localAudioRemoved) return null;
+    if (!recording) return null;
     switch (recording.transcriptState) {
         case 'none':
-            return <NotTranscribedCard recording={recording} />;
+            return recording.localAudioRemoved ? null : <NotTranscribedCard recording={recording} />;
         case 'queued':
         case 'running':
             return <TranscriptionProgressCard recording={recording} isRetranscription={job?.isRetranscription ?? false} />;

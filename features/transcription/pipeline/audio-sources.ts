@@ -19,6 +19,8 @@ interface LiveSourceOptions {
 }
 
 export const LIVE_POLL_INTERVAL_MS = 1000;
+/** A shorter remainder can consist of the decoder's delay alone, and is read with the next chunk. */
+const MIN_LIVE_CHUNK_MS = 100;
 const MAX_LIVE_CHUNK_MS = 30_000;
 
 export function createFileSource(decoder: AudioDecoder, path: string, signal: AbortSignal): AudioSource {
@@ -36,7 +38,8 @@ export function createFileSource(decoder: AudioDecoder, path: string, signal: Ab
 
 /** Resolves to the captured samples from startIndex on. The extracted file starts earlier, and that overlap is dropped. */
 async function readLiveBlocks({ platform, capture, recordingId, signal }: LiveSourceOptions, startIndex: number): Promise<Float32Array[]> {
-    const audio = await capture.extractLiveAudio({ recordingId, startMs: startIndex / SAMPLES_PER_MS, maxDurationMs: MAX_LIVE_CHUNK_MS });
+    const startMs = startIndex / SAMPLES_PER_MS;
+    const audio = await capture.extractLiveAudio({ recordingId, startMs, maxDurationMs: MAX_LIVE_CHUNK_MS });
     if (!audio) return [];
     const blocks: Float32Array[] = [];
     let overlapSampleCount = startIndex - Math.round(audio.startMs * SAMPLES_PER_MS);
@@ -45,6 +48,7 @@ async function readLiveBlocks({ platform, capture, recordingId, signal }: LiveSo
         overlapSampleCount -= samples.length;
     }
     try {
+        if (audio.endMs - startMs < MIN_LIVE_CHUNK_MS) return [];
         await platform.decoder.decodeFile({ path: audio.path, startMs: 0, signal, onBlock: collectBlock });
     } finally {
         await platform.files.deletePath(audio.path);

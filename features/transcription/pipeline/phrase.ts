@@ -11,6 +11,8 @@ export type Phrase = Pick<Segment, 'text' | 'words' | 'startMs' | 'endMs'>;
 /** The text can have tokens that no word has, such as "25" for "twenty five". A match farther ahead is another occurrence. */
 const MAX_SKIPPED_TOKEN_COUNT = 4;
 const TIME_TOLERANCE_MS = 500;
+/** The pause detector responds to vowels, so a word can start this long before speechStartMs. */
+export const LEADING_CONSONANT_MS = 200;
 
 /** Partial results report 0 for every time, and an engine can use an origin other than the start of the file. */
 function hasPlausibleTimes(words: RecognizedWord[], durationMs: number): boolean {
@@ -23,7 +25,8 @@ function hasPlausibleTimes(words: RecognizedWord[], durationMs: number): boolean
 /** Locates each word in the text, which can differ from the words in case and punctuation. A word that is not found has no timing. */
 function alignWords({ text, words }: RecognitionResult, window: WindowBounds): WordTiming[] {
     if (!hasPlausibleTimes(words, window.endMs - window.startMs)) return [];
-    const toRecordingMs = (timeMs: number): number => clamp(Math.round(window.startMs + timeMs), window.speechStartMs, window.speechEndMs);
+    const minStartMs = Math.max(window.startMs, window.speechStartMs - LEADING_CONSONANT_MS);
+    const toRecordingMs = (timeMs: number): number => clamp(Math.round(window.startMs + timeMs), minStartMs, window.speechEndMs);
     const remainingTokens = listSpokenTokens(text);
     return words.flatMap(word => {
         const keys = listSpokenTokens(word.text).map(token => token.key);

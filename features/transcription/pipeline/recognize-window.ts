@@ -1,7 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import { computeSpeechGain } from '~/audio/speech-gain';
+import { encodeAmplifiedWav } from '~/audio/speech-gain';
 import { splitWindow, type SpeechWindow } from '~/audio/speech-windower';
-import { encodeWav } from '~/audio/wav';
 import { TEMPORARY_DIRECTORY } from '~/data/paths';
 import type { Platform } from '~/platform/platform';
 import { RecognitionError, type RecognitionRequest, type RecognitionResult, type SpeechRecognizer } from '~/platform/speech-recognizer';
@@ -47,7 +46,7 @@ async function recognizeSamples(context: RecognitionContext, { samples, startMs,
     const { platform, language, hints, signal } = context;
     const wavPath = `${TEMPORARY_DIRECTORY}/window-${createUuid()}.wav`;
     try {
-        await platform.files.writeFile(wavPath, encodeWav(samples, computeSpeechGain(samples)));
+        await platform.files.writeFile(wavPath, encodeAmplifiedWav(samples));
         return await recognizeWithRetries(context, { wavPath, durationMs: endMs - startMs, language, hints, signal });
     } finally {
         await platform.files.deletePath(wavPath);
