@@ -21,13 +21,13 @@ interface Conversation {
 
 export const CLIP_PAUSE_MS = 2000;
 
-function getCorpusPath(...pathSegments: string[]): string {
+export function getCorpusPath(...pathSegments: string[]): string {
     const dataDirectory = process.env.TEST_DATA_DIRECTORY;
     if (!dataDirectory) throw new Error('TEST_DATA_DIRECTORY is not set');
     return resolve(dataDirectory, 'audio', ...pathSegments);
 }
 
-function readManifest<Entry>(directoryName: string): Entry[] {
+export function readManifest<Entry>(directoryName: string): Entry[] {
     return JSON.parse(readFileSync(getCorpusPath(directoryName, 'manifest.json'), 'utf8'));
 }
 
