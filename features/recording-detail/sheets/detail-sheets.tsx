@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ExportSheet } from '~/features/export/components/export-sheet';
 import { RetranscribeSheet } from '~/features/models/components/retranscribe-sheet';
 import { BookmarksSheet } from './bookmarks-sheet';
 import { CorrectionSheet } from './correction-sheet';
@@ -14,6 +15,7 @@ export function DetailSheets({ request, ...sheetProps }: DetailSheetProps & { re
     return (
         <>
             <RecordingActionsSheet {...sheetProps} isOpen={request?.kind === 'recording-actions'} />
+            {request?.kind === 'export' && <ExportSheet isOpen recordingIds={[recording.id]} onClose={onClose} />}
             {request?.kind === 'retranscribe' && <RetranscribeSheet isOpen recordingId={recording.id} onClose={onClose} />}
             {request?.kind === 'bookmarks' && <BookmarksSheet {...sheetProps} />}
             {request?.kind === 'note' && <NoteSheet {...sheetProps} />}
