@@ -10,6 +10,7 @@ import { useRecordShortcut } from '~/features/capture/hooks/use-record-shortcut'
 import { NoticeSnackbar } from '~/features/notices/notice-snackbar';
 import { useServices } from '~/features/services-context';
 import { useAppSelector } from '~/store/hooks';
+import { NavigationThemeProvider } from '~/theme/navigation-theme-provider';
 import { AppStatusBars, selectHasAppStatus } from './app-status-bars';
 import { StartupFailedScreen } from './error-screens';
 
@@ -22,7 +23,9 @@ function RootNavigator(): ReactNode {
     return (
         <View className="flex-1 bg-background">
             <BottomInsetBoundary isInsetConsumed={hasStatusBars}>
-                <Stack screenOptions={{ headerShown: false }} />
+                <NavigationThemeProvider>
+                    <Stack screenOptions={{ headerShown: false }} />
+                </NavigationThemeProvider>
             </BottomInsetBoundary>
             {hasStatusBars && (
                 <BottomBar style={{ paddingBottom: insets.bottom }}>

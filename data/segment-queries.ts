@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, notInArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, notInArray, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { SqlStatement } from '~/platform/sql-connection';
 import { normalizeForSearch } from '~/utils/search-text';
@@ -25,6 +25,15 @@ function matchTranscript({ recordingId, isDraft }: TranscriptKey): SQL | undefin
 
 export function querySegments(database: Database, key: TranscriptKey): Promise<Segment[]> {
     return database.orm.select(segmentColumns).from(segments).where(matchTranscript(key)).orderBy(segments.startMs).all();
+}
+
+export function queryLeadingSegments(database: Database, key: TranscriptKey, endMs: number): Promise<Segment[]> {
+    return database.orm
+        .select(segmentColumns)
+        .from(segments)
+        .where(and(matchTranscript(key), lt(segments.startMs, endMs)))
+        .orderBy(segments.startMs)
+        .all();
 }
 
 /** Resolves to a list of at most one segment. */

@@ -29,6 +29,11 @@ it('includes uncommitted writes in a read', async () => {
     expect(await readTexts(app, id)).toEqual(['Edited', 'Two']);
 });
 
+it('reads only the segments that start before endMs', async () => {
+    const { app, id } = await createAppWithTranscript();
+    expect(await app.transcripts.readLeadingSegments(id, 5000)).toMatchObject([{ text: 'One' }]);
+});
+
 it('keeps the identity of unchanged segments for a subscriber', async () => {
     const { app, id } = await createAppWithTranscript();
     const versions: Segment[][] = [];

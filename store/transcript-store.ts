@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { difference } from 'es-toolkit';
 import type { Database } from '~/data/database';
-import { queryLastSegment, querySegments, type SegmentChange, type TranscriptKey } from '~/data/segment-queries';
+import { queryLastSegment, queryLeadingSegments, querySegments, type SegmentChange, type TranscriptKey } from '~/data/segment-queries';
 import type { Segment } from '~/data/tables/segments';
 import type { Unsubscribe } from '~/platform/unsubscribe';
 import type { Persistence } from './persistence';
@@ -69,6 +69,16 @@ export class TranscriptStore {
 
     readSegments(recordingId: string): Promise<Segment[]> {
         return this.mutex.runExclusive(() => this.loadSegments({ recordingId, isDraft: false }));
+    }
+
+    /** Reads the segments that start before endMs. */
+    readLeadingSegments(recordingId: string, endMs: number): Promise<Segment[]> {
+        const { database, persistence } = this.dependencies;
+        return this.mutex.runExclusive(async () => {
+            const pendingChanges = persistence.getPendingSegmentChanges(recordingId);
+            const storedSegments = await queryLeadingSegments(database, { recordingId, isDraft: false }, endMs);
+            return applyChanges(storedSegments, pendingChanges, false).filter(segment => segment.startMs < endMs);
+        });
     }
 
     subscribeToSegments(recordingId: string, observer: TranscriptObserver): Unsubscribe {

@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { useMemo, type ReactNode } from 'react';
@@ -39,27 +38,16 @@ function createPaperTheme(colors: ThemeColors, isDark: boolean): MD3Theme {
     };
 }
 
-function createNavigationTheme(colors: ThemeColors, isDark: boolean): Theme {
-    const { primary, background, surface, text, control, recording } = colors;
-    return {
-        ...(isDark ? DarkTheme : DefaultTheme),
-        colors: { primary, background, card: surface, text, border: control, notification: recording },
-    };
-}
-
-/** Feeds one palette to NativeWind, Paper, the navigator and the status bar. */
+/** Feeds one palette to NativeWind, Paper and the status bar. */
 export function AppThemeProvider({ isDark, children }: { isDark: boolean; children: ReactNode }): ReactNode {
     const colors = isDark ? palette.dark : palette.light;
     const colorVariables = useMemo(() => createColorVariables(colors), [colors]);
     const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
-    const navigationTheme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
     return (
         <ThemeColorsContext value={colors}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
             <View className="flex-1" style={colorVariables}>
-                <PaperProvider theme={paperTheme}>
-                    <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-                </PaperProvider>
+                <PaperProvider theme={paperTheme}>{children}</PaperProvider>
             </View>
         </ThemeColorsContext>
     );

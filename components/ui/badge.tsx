@@ -26,7 +26,7 @@ export function Badge({ icon, label, tone = 'neutral', isIconOnly, isIconFilled 
             style={{ backgroundColor: colors[background] }}>
             <Icon icon={icon} size={isIconFilled ? 9 : 13} color={foreground} isFilled={isIconFilled} />
             {!isIconOnly && (
-                <Text variant="label" color={foreground} className="shrink">
+                <Text variant="label" color={foreground} isTabular className="shrink">
                     {label}
                 </Text>
             )}

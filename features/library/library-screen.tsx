@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Screen } from '~/components/layout/screen';
 import { TabHeader } from '~/components/layout/screen-header';
 import { IconButton } from '~/components/ui/icon-button';
+import { ImportStatus } from '~/features/import/components/import-status';
 import { useAppSelector } from '~/store/hooks';
 import { selectLibraryRecordings } from '~/store/recordings-slice';
 import { SearchBar } from '../search/components/search-bar';
@@ -64,7 +65,7 @@ function PopulatedLibrary(): ReactNode {
                 <SearchBar query={query} onChange={setQuery} />
             )}
             {isBrowsing && <FilterChips filter={filter} onChange={setFilter} />}
-            {/*WIRE {isBrowsing && <ImportStatus />} */}
+            {isBrowsing && <ImportStatus />}
             <ListSheet>{renderList()}</ListSheet>
             {isSelecting && <SelectionToolbar selection={selection} />}
         </>
@@ -79,7 +80,7 @@ export function LibraryScreen(): ReactNode {
             {isEmpty ? (
                 <>
                     <TabHeader title={t('tabs.library')} />
-                    {/*WIRE <ImportStatus /> */}
+                    <ImportStatus />
                     <EmptyLibrary />
                 </>
             ) : (

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '~/components/ui/action-sheet';
 import type { SheetVisibilityProps } from '~/components/ui/sheet';
+import { ExportSheet } from '~/features/export/components/export-sheet';
 import { useAppSelector } from '~/store/hooks';
 import { selectRecording } from '~/store/recordings-slice';
 import { useRecordingActions } from '../hooks/use-recording-actions';
@@ -24,7 +25,7 @@ export function RecordingMenu({ recordingId, onSelect, ...sheetProps }: Recordin
     return (
         <>
             <ActionSheet {...sheetProps} title={title} actions={[shareAction, ...actions, selectAction, deleteAction]} />
-            {/*WIRE <ExportSheet recordingIds={[recordingId]} isOpen={isSharing} onClose={() => setIsSharing(false)} /> */}
+            <ExportSheet recordingIds={[recordingId]} isOpen={isSharing} onClose={() => setIsSharing(false)} />
             {sheets}
         </>
     );

@@ -47,6 +47,7 @@ export const RecordingRow = memo(function RecordingRow({ recordingId, isSelected
     return (
         <SwipeToDelete isEnabled={!isSelecting} onDelete={() => deleteRecordings([recordingId])}>
             <Pressable
+                testID="recording-row"
                 role={isSelecting ? 'checkbox' : 'button'}
                 aria-checked={isSelected}
                 accessibilityActions={[

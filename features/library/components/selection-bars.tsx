@@ -9,6 +9,7 @@ import { BottomBar } from '~/components/layout/bottom-bar';
 import { Button } from '~/components/ui/button';
 import { IconButton } from '~/components/ui/icon-button';
 import { Text } from '~/components/ui/text';
+import { ExportSheet } from '~/features/export/components/export-sheet';
 import { useFormatters } from '~/features/interface-language/use-formatters';
 import { useDeleteRecordings } from '../hooks/use-delete-recordings';
 import type { Selection } from '../hooks/use-selection';
@@ -64,7 +65,7 @@ export function SelectionToolbar({ selection }: { selection: Selection }): React
                 onClose={closeSheet}
                 onMoved={selection.endSelection}
             />
-            {/*WIRE <ExportSheet recordingIds={recordingIds} isOpen={openSheet === 'share'} onClose={closeSheet} /> */}
+            <ExportSheet recordingIds={recordingIds} isOpen={openSheet === 'share'} onClose={closeSheet} />
         </BottomBar>
     );
 }
