@@ -28,7 +28,8 @@ function createRecorder(operatingSystem = 'android') {
     }
 
     const audio = { AudioModule: { AudioRecorder: NativeRecorder }, AudioQuality: { HIGH: 96 }, IOSOutputFormat: { MPEG4AAC: 'aac ' } };
-    const recorder = new PhoneAudioRecorder(audio, operatingSystem);
+    const clock = { getMonotonicMs: jest.fn(() => 0) };
+    const recorder = new PhoneAudioRecorder(audio, operatingSystem, clock);
     const endReasons = [];
     recorder.subscribeToPartEnd(reason => endReasons.push(reason));
 
@@ -38,7 +39,7 @@ function createRecorder(operatingSystem = 'android') {
         return nativeRecorders.at(-1);
     }
 
-    return { recorder, nativeRecorders, endReasons, startPart };
+    return { recorder, clock, nativeRecorders, endReasons, startPart };
 }
 
 test.each([
@@ -118,4 +119,16 @@ test('reports an idle status after stopPart', async () => {
     await startPart();
     await recorder.stopPart();
     expect(recorder.getStatus()).toEqual({ isRecording: false, partDurationMs: 0, levelDb: -160 });
+});
+
+test.each([
+    [-20, 39],
+    [-160, 40],
+])('reports %d dB for a silent reading %d ms after a peak of -20 dB', async (expectedLevelDb, elapsedMs) => {
+    const { recorder, clock, startPart } = createRecorder();
+    const nativeRecorder = await startPart();
+    recorder.getStatus();
+    nativeRecorder.getStatus.mockReturnValue({ metering: -160 });
+    clock.getMonotonicMs.mockReturnValue(elapsedMs);
+    expect(recorder.getStatus().levelDb).toBe(expectedLevelDb);
 });

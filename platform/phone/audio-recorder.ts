@@ -1,10 +1,12 @@
 import type * as ExpoAudio from 'expo-audio';
 import type { AudioRecorder, PartEndReason, RecorderStatus } from '../audio-recorder';
+import type { Clock } from '../clock';
 import type { Unsubscribe } from '../unsubscribe';
 import { getBaseName } from './document-paths';
 import type { OperatingSystem } from './operating-system';
 
 const SILENCE_DB = -160;
+const PEAK_HOLD_MS = 40;
 const PART_DIRECTORIES = { ios: 'ExpoAudio', android: 'Audio' };
 
 type RecorderLibrary = Pick<typeof ExpoAudio, 'AudioModule' | 'AudioQuality' | 'IOSOutputFormat'>;
@@ -36,10 +38,12 @@ export class PhoneAudioRecorder implements AudioRecorder {
     readonly partDirectory: string;
     private readonly listeners = new Set<(reason: PartEndReason) => void>();
     private recorder: ExpoAudio.AudioRecorder | null = null;
+    private heldPeak = { levelDb: SILENCE_DB, expiryMs: 0 };
 
     constructor(
         private readonly audio: RecorderLibrary,
         private readonly operatingSystem: OperatingSystem,
+        private readonly clock: Clock,
     ) {
         this.partDirectory = PART_DIRECTORIES[operatingSystem];
     }
@@ -75,12 +79,19 @@ export class PhoneAudioRecorder implements AudioRecorder {
     getStatus(): RecorderStatus {
         if (!this.recorder) return { isRecording: false, partDurationMs: 0, levelDb: SILENCE_DB };
         const { durationMillis, metering } = this.recorder.getStatus();
-        return { isRecording: this.recorder.isRecording, partDurationMs: durationMillis, levelDb: metering ?? SILENCE_DB };
+        return { isRecording: this.recorder.isRecording, partDurationMs: durationMillis, levelDb: this.holdPeak(metering ?? SILENCE_DB) };
     }
 
     subscribeToPartEnd(listener: (reason: PartEndReason) => void): Unsubscribe {
         this.listeners.add(listener);
         return () => this.listeners.delete(listener);
+    }
+
+    /** Android reports the peak since the previous getStatus call, so the second of two consecutive calls would read silence. */
+    private holdPeak(levelDb: number): number {
+        const nowMs = this.clock.getMonotonicMs();
+        if (nowMs >= this.heldPeak.expiryMs || levelDb > this.heldPeak.levelDb) this.heldPeak = { levelDb, expiryMs: nowMs + PEAK_HOLD_MS };
+        return this.heldPeak.levelDb;
     }
 
     /** Reports the first finish event that stopPart did not cause. iOS can send two for one interruption. */

@@ -72,7 +72,7 @@ export function createPhonePlatform(): Platform {
         },
 
         setAudioMode: createAudioModeSetter(ExpoAudio),
-        recorder: new PhoneAudioRecorder(ExpoAudio, operatingSystem),
+        recorder: new PhoneAudioRecorder(ExpoAudio, operatingSystem, systemClock),
         partContainer: createAdtsContainer(files),
         player: new PhoneAudioPlayer(ExpoAudio, paths),
         decoder: new PhoneAudioDecoder({ streamAudioData }, paths),

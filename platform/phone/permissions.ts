@@ -14,7 +14,11 @@ export function createPermissions(
 ): Permissions {
     return {
         getMicrophonePermission: async () => convertResponse(await audio.getRecordingPermissionsAsync()),
-        requestMicrophonePermission: async () => convertResponse(await audio.requestRecordingPermissionsAsync()),
+        async requestMicrophonePermission() {
+            // On Android, even a redundant request moves the app to the background for a moment.
+            const { granted } = await audio.getRecordingPermissionsAsync();
+            return granted ? 'granted' : convertResponse(await audio.requestRecordingPermissionsAsync());
+        },
         openSystemSettings: () => linking.openSettings(),
     };
 }
