@@ -1,5 +1,6 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { noop, sumBy } from 'es-toolkit';
-import { countMatchingSegments, queryMatchingSegments, type MatchingSegment } from '~/data/search-queries';
+import { queryMatchingSegments, queryTranscriptMatches, type MatchingSegment } from '~/data/search-queries';
 import type { Recording } from '~/data/tables/recordings';
 import { selectLibraryRecordings } from '~/store/recordings-slice';
 import { normalizeForSearch } from '~/utils/search-text';
@@ -32,30 +33,15 @@ export interface SearchResult {
     hits: SearchHit[];
 }
 
-/** Recordings are immutable, so an entry is valid for as long as its key exists. */
-const normalizedFieldsCache = new WeakMap<Recording, Pick<Recording, 'title' | 'note'>>();
+const normalizeRecording = weakMapMemoize((recording: Recording) => ({
+    recording,
+    title: normalizeForSearch(recording.title),
+    note: normalizeForSearch(recording.note),
+}));
 
-function getNormalizedFields(recording: Recording): Pick<Recording, 'title' | 'note'> {
-    const cachedFields = normalizedFieldsCache.get(recording);
-    if (cachedFields) return cachedFields;
-    const fields = { title: normalizeForSearch(recording.title), note: normalizeForSearch(recording.note) };
-    normalizedFieldsCache.set(recording, fields);
-    return fields;
-}
-
-function matchRecording(recording: Recording, terms: string[], segmentMatchCount: number): Omit<SearchHit, 'segments'> {
-    const { title, note } = getNormalizedFields(recording);
-    return {
-        recording,
-        segmentMatchCount,
-        isTitleMatch: terms.every(term => title.includes(term)),
-        isNoteMatch: terms.every(term => note.includes(term)),
-    };
-}
-
-function countMatches(hit: Omit<SearchHit, 'segments'>): number {
-    return hit.segmentMatchCount + Number(hit.isTitleMatch) + Number(hit.isNoteMatch);
-}
+const selectNormalizedRecordings = createSelector(selectLibraryRecordings, recordings =>
+    recordings.map(recording => normalizeRecording(recording)),
+);
 
 /** Finds the titles, notes and segments that contain every term of the query. */
 export async function searchLibrary(
@@ -67,16 +53,23 @@ export async function searchLibrary(
     // The app already shows a failed commit, and the committed transcripts stay searchable meanwhile.
     if (persistence.getPendingSegmentChanges().length > 0) await persistence.waitForCommit().catch(noop);
 
-    const segmentCounts = await countMatchingSegments(database, terms);
-    const allHits = selectLibraryRecordings(store.getState())
-        .map(recording => matchRecording(recording, terms, segmentCounts.get(recording.id) ?? 0))
-        .filter(hit => countMatches(hit) > 0);
+    const transcriptMatches = await queryTranscriptMatches(database, terms);
+    const containsTerms = (text: string): boolean => terms.every(term => text.includes(term));
+    const allHits = selectNormalizedRecordings(store.getState())
+        .filter(({ recording, title, note }) => transcriptMatches.has(recording.id) || containsTerms(title) || containsTerms(note))
+        .map(({ recording, title, note }) => ({
+            recording,
+            isTitleMatch: containsTerms(title),
+            isNoteMatch: containsTerms(note),
+            segmentMatchCount: transcriptMatches.get(recording.id)?.segmentCount ?? 0,
+        }));
     const hits = await Promise.all(
         allHits.slice(0, recordingLimit).map(async hit => {
-            const recordingId = hit.recording.id;
-            const maxCount = Math.min(hit.segmentMatchCount, segmentLimits[recordingId] ?? DEFAULT_SEGMENT_LIMIT);
-            return { ...hit, segments: maxCount > 0 ? await queryMatchingSegments(database, { recordingId, terms, maxCount }) : [] };
+            const match = transcriptMatches.get(hit.recording.id);
+            const maxCount = segmentLimits[hit.recording.id] ?? DEFAULT_SEGMENT_LIMIT;
+            return { ...hit, segments: match ? await queryMatchingSegments(database, match, terms, maxCount) : [] };
         }),
     );
-    return { terms, matchCount: sumBy(allHits, countMatches), recordingCount: allHits.length, hits };
+    const matchCount = sumBy(allHits, hit => hit.segmentMatchCount + Number(hit.isTitleMatch) + Number(hit.isNoteMatch));
+    return { terms, matchCount, recordingCount: allHits.length, hits };
 }
