@@ -42,9 +42,10 @@ export class SecureChannel {
     /** All frames of a message are encrypted and written in one synchronous run, so concurrent messages never interleave. */
     async sendMessage(header: MessageHeader, body?: Uint8Array): Promise<void> {
         this.connection.throwIfClosed();
-        this.restartPingTimer();
+        this.cancelPingTimer();
         const fragments = splitIntoFragments(encodeMessage(header, body));
         await this.connection.writeBytes(encodeFrames(fragments.map(fragment => this.session.sendCipher.encryptBytes(fragment))));
+        this.restartPingTimer();
     }
 
     /** Sends without waiting. A failed write closes the connection, which receiveMessage reports. */

@@ -4,6 +4,7 @@ import { ProtocolError } from '~/protocol/errors';
 import { CHUNK_BYTES } from '~/protocol/limits';
 import type { Header, Message } from '~/protocol/messages';
 import type { SecureChannel } from '~/protocol/secure-channel';
+import { AUDIO_MIME_TYPES } from '~/utils/audio-formats';
 import type { DesktopContext } from './desktop-context';
 import { computeFileSha256 } from './durable-files';
 import { PartialFile } from './partial-file';
@@ -11,7 +12,7 @@ import { ReportedError } from './reported-error';
 import { applyTransferCondition } from './transfer-condition';
 
 /** The format becomes a file extension, so only these are accepted. */
-const AUDIO_FORMATS = ['m4a', 'mp3', 'wav', 'aac', 'mp4', 'mov', 'flac', 'ogg', 'opus', 'oga', 'amr', '3gp', 'caf', 'aiff', 'webm'];
+const AUDIO_FORMATS = [...Object.keys(AUDIO_MIME_TYPES), 'aac'];
 
 interface Transfer {
     offer: Header<'offer'>;

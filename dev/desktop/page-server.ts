@@ -17,7 +17,7 @@ const SECURITY_HEADERS = {
     'Cache-Control': 'no-store',
 };
 
-export interface DesktopPage {
+interface DesktopPage {
     url: string;
     stop(): Promise<void>;
 }

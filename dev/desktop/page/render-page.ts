@@ -8,7 +8,7 @@ import { openResultDialog } from './result-dialog';
 function renderPrompt({ phoneName, code, isConfirmed }: PairingPrompt): void {
     getElement('#prompt-title').textContent = isConfirmed ? `${phoneName} is admitted` : `Pair with ${phoneName}?`;
     getElement('#prompt-message').textContent = isConfirmed
-        ? 'The phone sends nothing until you confirm this code there too.'
+        ? 'If the phone still asks, confirm this code there too.'
         : 'Check that both screens show this code.';
     getElement('#code').replaceChildren(...[...code].map(digit => Object.assign(document.createElement('span'), { textContent: digit })));
     getElement('#prompt-actions').hidden = isConfirmed;

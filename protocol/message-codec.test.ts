@@ -1,0 +1,56 @@
+import { attempt } from 'es-toolkit';
+import * as fc from 'fast-check';
+import { ProtocolError } from './errors';
+import { decodeMessage, encodeMessage } from './message-codec';
+import { headerSchema } from './messages';
+
+const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 500 };
+const recordingId = '3b241101-e2bb-4255-8caf-4136c566a962';
+
+function isDecodedOrRejected(bytes: Uint8Array) {
+    const [error] = attempt(() => decodeMessage(bytes));
+    return error === null || error instanceof ProtocolError;
+}
+
+it('encodes a big-endian header length, the JSON header and the body', () => {
+    expect(Buffer.from(encodeMessage({ type: 'ping' }, Uint8Array.of(7))).toString('latin1')).toBe('\x00\x00\x00\x0f{"type":"ping"}\x07');
+});
+
+it('ignores unknown fields', () => {
+    expect(decodeMessage(encodeMessage({ type: 'unpair', reason: 'new field' }))).toEqual({ type: 'unpair', body: new Uint8Array() });
+});
+
+it('removes control characters and direction overrides from a name', () => {
+    expect(decodeMessage(encodeMessage({ type: 'hello', name: '\u202eStudio\ndesktop', features: [] }))).toMatchObject({
+        name: 'Studio desktop',
+    });
+});
+
+it.each([
+    ['an unknown type', { type: 'delete' }],
+    ['a negative offset', { type: 'ack', recordingId, offset: -1 }],
+    ['a fractional offset', { type: 'ack', recordingId, offset: 0.5 }],
+    ['a recordingId that is not a UUID', { type: 'verify', recordingId: '../other' }],
+    ['a short digest', { type: 'complete', recordingId, sha256: 'abcd' }],
+])('rejects %s', (_description, header) => {
+    expect(() => decodeMessage(encodeMessage(header))).toThrow(ProtocolError);
+});
+
+it('rejects a header length beyond the message', () => {
+    expect(() => decodeMessage(encodeMessage({ type: 'ping' }).subarray(0, 10))).toThrow(ProtocolError);
+});
+
+it('throws only ProtocolError for arbitrary bytes', () => {
+    fc.assert(fc.property(fc.uint8Array({ maxLength: 64 }), isDecodedOrRejected), PROPERTY_OPTIONS);
+});
+
+it('throws only ProtocolError for arbitrary values in the fields of each message type', () => {
+    const headers = headerSchema.options.map(({ shape }) => {
+        const fields = Object.fromEntries(Object.keys(shape).map(name => [name, fc.jsonValue()]));
+        return fc.record({ ...fields, type: fc.constant(shape.type.value) });
+    });
+    fc.assert(
+        fc.property(fc.oneof(...headers), header => isDecodedOrRejected(encodeMessage(header))),
+        PROPERTY_OPTIONS,
+    );
+});
