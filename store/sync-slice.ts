@@ -8,7 +8,8 @@ export interface NearbyDesktop {
     addresses: SocketAddress[];
 }
 
-export type ConnectionStatus = 'connected' | 'away' | 'incompatible';
+/** 'address-taken' means that a desktop with another key answered at the last address. */
+export type ConnectionStatus = 'connected' | 'away' | 'address-taken' | 'incompatible' | 'keychain-failed';
 
 export type PairingFailure = 'declined' | 'expired' | 'disconnected' | 'unreachable' | 'busy' | 'incompatible' | 'keychain';
 

@@ -14,7 +14,7 @@ export function canSendAudio(recording: Recording | undefined): boolean {
     return isSyncAllowed(recording) && recording?.audioPath !== null;
 }
 
-export function isTranscribing(recording: Recording): boolean {
+function isTranscribing(recording: Recording): boolean {
     return recording.transcriptState === 'queued' || recording.transcriptState === 'running';
 }
 

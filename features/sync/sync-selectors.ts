@@ -45,25 +45,26 @@ export const selectPendingItems = createSelector(
 
 export const selectRemovableRecordings = createSelector(selectLibraryRecordings, recordings => recordings.filter(canRemoveAudio));
 
-/** A paired desktop that is away does not claim its address, because a desktop with another key can have it now. */
-const selectClaimedAddresses = createSelector(
+const selectPairedAddresses = createSelector(
     [selectAllPairedDevices, (state: RootState) => state.sync.connections],
     (devices, connections) =>
         devices
-            .filter(device => device.state === 'admitted' && connections[device.id] !== 'away')
+            .filter(device => device.state === 'admitted' && connections[device.id] !== 'address-taken')
             .map(({ host, port }) => ({ host, port })),
 );
 
-function omitPairedDesktops(desktops: NearbyDesktop[], claimedAddresses: NearbyDesktop['addresses']): NearbyDesktop[] {
-    return desktops.filter(desktop => !desktop.addresses.some(address => claimedAddresses.some(claimed => isEqual(claimed, address))));
+function omitPairedDesktops(desktops: NearbyDesktop[], pairedAddresses: NearbyDesktop['addresses']): NearbyDesktop[] {
+    return desktops.filter(
+        desktop => !desktop.addresses.some(address => pairedAddresses.some(pairedAddress => isEqual(pairedAddress, address))),
+    );
 }
 
 export const selectUnpairedDesktops = createSelector(
-    [(state: RootState) => state.sync.nearbyDesktops, selectClaimedAddresses],
+    [(state: RootState) => state.sync.nearbyDesktops, selectPairedAddresses],
     omitPairedDesktops,
 );
 
-export const selectInvitations = createSelector([(state: RootState) => state.sync.invitations, selectClaimedAddresses], omitPairedDesktops);
+export const selectInvitations = createSelector([(state: RootState) => state.sync.invitations, selectPairedAddresses], omitPairedDesktops);
 
 export const selectSyncedCount = createSelector(
     selectLibraryRecordings,

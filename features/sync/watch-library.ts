@@ -26,8 +26,9 @@ function listRecordingChanges({ recordings }: RootState, previousState: RootStat
 /** Takes the desktops from previousState, which has none when the library is loaded. */
 function enqueueNewRecordings(queue: SyncQueue, changes: RecordingChange[], previousState: RootState): void {
     if (!previousState.settings.isAutoSyncEnabled) return;
+    const restoredIds = new Set(previousState.imports.restoringRecordingIds);
     const recordings = changes
-        .filter(({ recording, previous }) => canSendAudio(recording) && !canSendAudio(previous))
+        .filter(({ recording, previous }) => canSendAudio(recording) && !canSendAudio(previous) && !restoredIds.has(recording.id))
         .map(change => change.recording);
     for (const device of selectTrustedDevices(previousState)) {
         const recordingIds = recordings

@@ -31,6 +31,7 @@ function NearbyDesktopRow({ desktop }: { desktop: NearbyDesktop }): ReactNode {
                 size="small"
                 label={t('pairing.pair')}
                 aria-label={t('pairing.pairWith', { name: desktop.name })}
+                testID="pair-desktop"
                 onPress={() => sync.pairing.startPairing(desktop)}
             />
         </View>
@@ -41,7 +42,13 @@ function SearchStatusRow(): ReactNode {
     const { t } = useTranslation();
     const colors = useThemeColors();
     const isSearching = useAppSelector(state => state.sync.isSearching);
-    if (!isSearching) return <ListRow title={t('sync.noneFoundTitle')} description={t('sync.noneFoundMessage')} />;
+    if (!isSearching) {
+        return (
+            <View className="py-1">
+                <ListRow title={t('sync.noneFoundTitle')} description={t('sync.noneFoundMessage')} />
+            </View>
+        );
+    }
     return (
         <ListRow
             title={t('sync.searching')}
@@ -54,7 +61,7 @@ function SearchStatusRow(): ReactNode {
 export function NearbySection(): ReactNode {
     const { t } = useTranslation();
     const desktops = useAppSelector(selectUnpairedDesktops);
-    const hasConnectedDevice = useAppSelector(selectHasConnectedDevice);
+    const hasFoundDesktop = useAppSelector(state => state.sync.nearbyDesktops.length > 0 || selectHasConnectedDevice(state));
     return (
         <>
             <SectionTitle title={t('sync.nearby')} />
@@ -62,7 +69,7 @@ export function NearbySection(): ReactNode {
                 {desktops.slice(0, MAX_VISIBLE_DESKTOP_COUNT).map(desktop => (
                     <NearbyDesktopRow key={desktop.instanceName} desktop={desktop} />
                 ))}
-                {desktops.length === 0 && !hasConnectedDevice && <SearchStatusRow />}
+                {!hasFoundDesktop && <SearchStatusRow />}
                 <PairByAddressRow />
             </RowCard>
         </>

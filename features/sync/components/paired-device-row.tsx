@@ -18,13 +18,15 @@ import { DeviceActionsSheet } from './device-actions-sheet';
 
 type DeviceStatus = ConnectionStatus | 'unverified' | 'removed';
 
-const STATUS_COLORS: Record<DeviceStatus, ColorToken> = {
-    connected: 'success',
-    away: 'text-secondary',
-    unverified: 'warning',
-    incompatible: 'danger',
-    removed: 'danger',
-};
+const STATUS_LABELS = {
+    connected: { key: 'syncDevice.connected', color: 'success' },
+    away: { key: 'syncDevice.away', color: 'text-secondary' },
+    'address-taken': { key: 'syncDevice.away', color: 'text-secondary' },
+    unverified: { key: 'syncDevice.unverified', color: 'warning' },
+    incompatible: { key: 'syncDevice.incompatible', color: 'danger' },
+    'keychain-failed': { key: 'pairing.keychain', color: 'danger' },
+    removed: { key: 'syncDevice.removed', color: 'danger' },
+} as const satisfies Record<DeviceStatus, { key: string; color: ColorToken }>;
 
 function getDeviceStatus(device: PairedDevice, connectionStatus: ConnectionStatus = 'away'): DeviceStatus {
     if (device.state !== 'admitted') return 'removed';
@@ -50,8 +52,8 @@ export function PairedDeviceRow({ device }: { device: PairedDevice }): ReactNode
                 </Text>
                 <View className="flex-row items-center gap-1.5">
                     {status === 'connected' && <View className="size-[7px] rounded-full bg-success" />}
-                    <Text variant="caption" color={STATUS_COLORS[status]} className="shrink">
-                        {t(`syncDevice.${status}`, { time })}
+                    <Text variant="caption" color={STATUS_LABELS[status].color} className="shrink">
+                        {t(STATUS_LABELS[status].key, { time })}
                     </Text>
                 </View>
             </View>

@@ -4,11 +4,12 @@ import type { PairedDevice } from '~/data/tables/sync';
 import type { CancelTimer } from '~/platform/clock';
 import type { SocketAddress } from '~/platform/network';
 import { formatAddress } from '~/protocol/address';
-import { VersionMismatchError } from '~/protocol/errors';
+import { UnknownKeyError, VersionMismatchError } from '~/protocol/errors';
 import { selectPairedDevice, selectTrustedDevices } from '~/store/paired-devices-slice';
-import { connectionStatusChanged } from '~/store/sync-slice';
+import { connectionStatusChanged, type ConnectionStatus } from '~/store/sync-slice';
 import { openChannel, type ChannelDependencies } from './open-channel';
 import type { SessionPool } from './session-pool';
+import { KeychainError } from './sync-identity';
 
 /** The last delay repeats. */
 const SEARCH_DELAYS_MS = [5000, 15_000, 30_000];
@@ -20,6 +21,12 @@ interface ConnectorDependencies extends ChannelDependencies {
     /** Called when hasPendingAddresses may have become true. */
     onAddressesQueued(): void;
     onVersionMismatch(deviceId: string): void;
+}
+
+function getFailureStatus(error: unknown): ConnectionStatus {
+    if (error instanceof KeychainError) return 'keychain-failed';
+    if (error instanceof VersionMismatchError) return 'incompatible';
+    return error instanceof UnknownKeyError ? 'address-taken' : 'away';
 }
 
 /** Connects to trusted desktops. Advertisements identify no desktop, so it tries each candidate address and checks the key. */
@@ -103,10 +110,10 @@ export class DesktopConnector {
     }
 
     private reportFailure(address: SocketAddress, error: unknown): void {
-        const isIncompatible = error instanceof VersionMismatchError;
+        const status = getFailureStatus(error);
         for (const { id: deviceId } of this.listMissingDevices().filter(device => formatAddress(device) === formatAddress(address))) {
-            this.dependencies.core.store.dispatch(connectionStatusChanged({ deviceId, status: isIncompatible ? 'incompatible' : 'away' }));
-            if (isIncompatible) this.dependencies.onVersionMismatch(deviceId);
+            this.dependencies.core.store.dispatch(connectionStatusChanged({ deviceId, status }));
+            if (status === 'incompatible') this.dependencies.onVersionMismatch(deviceId);
         }
     }
 }

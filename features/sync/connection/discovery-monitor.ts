@@ -8,7 +8,7 @@ import { watchState } from '~/store/watch-state';
 import type { InvitationList } from '../pairing/invitation-list';
 import { selectHasTrustedDevice } from '../sync-selectors';
 
-export const SEARCH_TIMEOUT_MS = 6000;
+const SEARCH_TIMEOUT_MS = 6000;
 /** iOS also reports a denial when its prompt stays open, and sends no event after the answer. */
 const PERMISSION_RECHECK_INTERVAL_MS = 3000;
 

@@ -1,17 +1,14 @@
 import { intersection, isEqual, maxBy, pickBy, uniq } from 'es-toolkit';
+import { DEFAULT_SPEAKER_KEY } from '~/data/tables/segments';
 import { getSyncRowId, type DesktopResult, type PairedDevice } from '~/data/tables/sync';
 import type { CoreServices } from '~/features/core-services';
-import type { Header, SpeakerTurn } from '~/protocol/messages';
+import type { Header } from '~/protocol/messages';
 import { desktopResultSaved, selectDesktopResults } from '~/store/desktop-results-slice';
 import { recordingUpdated, selectRecording } from '~/store/recordings-slice';
 import { applySpeakerTurns } from './speaker-turns';
 
 function findSavedResult({ store }: CoreServices, device: PairedDevice, recordingId: string): DesktopResult | undefined {
     return store.getState().desktopResults.entities[getSyncRowId(recordingId, device.id)];
-}
-
-async function saveSpeakerTurns({ transcripts }: CoreServices, recordingId: string, turns: SpeakerTurn[]): Promise<void> {
-    if (turns.length > 0) await transcripts.updateSegments(recordingId, segments => applySpeakerTurns(segments, turns));
 }
 
 function buildResultRow(core: CoreServices, device: PairedDevice, message: Header<'result'>): DesktopResult {
@@ -33,13 +30,13 @@ function buildResultRow(core: CoreServices, device: PairedDevice, message: Heade
 
 /** Discards a result for an unknown recording, and one whose revision has already been applied. */
 export async function applyResult(core: CoreServices, device: PairedDevice, message: Header<'result'>): Promise<void> {
-    const { store } = core;
-    const { recordingId } = message;
+    const { store, transcripts } = core;
+    const { recordingId, speakerTurns } = message;
     const savedResult = findSavedResult(core, device, recordingId);
     const isKnownRecording = Object.hasOwn(store.getState().recordings.entities, recordingId);
     if (!isKnownRecording || (savedResult && savedResult.revision >= message.revision)) return;
 
-    await saveSpeakerTurns(core, recordingId, message.speakerTurns ?? []);
+    if (speakerTurns?.length) await transcripts.updateSegments(recordingId, segments => applySpeakerTurns(segments, speakerTurns));
     const recording = selectRecording(store.getState(), recordingId);
     if (!recording) return;
     const result = buildResultRow(core, device, message);
@@ -49,8 +46,12 @@ export async function applyResult(core: CoreServices, device: PairedDevice, mess
     if (!isEqual(speakerNames, recording.speakerNames)) store.dispatch(recordingUpdated({ id: recordingId, changes: { speakerNames } }));
 }
 
-/** Applies the newest saved speaker turns to a transcript that finished after they arrived. */
-export async function reapplySpeakerTurns(core: CoreServices, recordingId: string): Promise<void> {
-    const results = selectDesktopResults(core.store.getState(), recordingId).filter(result => result.speakerTurns.length > 0);
-    await saveSpeakerTurns(core, recordingId, maxBy(results, result => result.receivedAt)?.speakerTurns ?? []);
+/** Applies the newest saved speaker turns to a transcript that finished after they arrived. Assigned speakers are kept. */
+export async function reapplySpeakerTurns({ store, transcripts }: CoreServices, recordingId: string): Promise<void> {
+    const results = selectDesktopResults(store.getState(), recordingId).filter(result => result.speakerTurns.length > 0);
+    const turns = maxBy(results, result => result.receivedAt)?.speakerTurns;
+    if (!turns) return;
+    await transcripts.updateSegments(recordingId, segments =>
+        segments.flatMap(segment => (segment.speakerKey === DEFAULT_SPEAKER_KEY ? applySpeakerTurns([segment], turns) : segment)),
+    );
 }

@@ -7,6 +7,7 @@ import { recordingUpdated, selectRecording } from '~/store/recordings-slice';
 import type { RootState } from '~/store/store';
 import { selectSyncItem } from '~/store/sync-items-slice';
 import { watchState } from '~/store/watch-state';
+import { getAudioExtension } from '~/utils/audio-formats';
 import type { DesktopSession } from '../connection/desktop-session';
 import type { NativeQueueLease } from '../connection/native-queue-lease';
 import { classifyTransferError, InterruptedError } from '../sync-errors';
@@ -68,7 +69,7 @@ export class ItemSender {
             recordingId: recording.id,
             totalBytes: fileInfo.sizeBytes,
             sha256: await getAudioSha256(this.core, recording),
-            format: audioPath.slice(audioPath.lastIndexOf('.') + 1),
+            format: getAudioExtension(audioPath),
             revision: recording.revision,
             metadata: await readRecordingMetadata(this.core, recording),
         };
