@@ -62,3 +62,10 @@ export async function startStalledJob(
     await app.persistence.waitForCommit();
     return { recordingId, request };
 }
+
+/** Records durationMs on a frozen clock. The live job restarts and reads the audio at once, since its poll timer would never fire. */
+export function advanceCaptureInBackground({ platform }: TestApp, durationMs: number): void {
+    platform.lifecycle.setForeground(false);
+    platform.clock.advance(durationMs);
+    platform.lifecycle.setForeground(true);
+}

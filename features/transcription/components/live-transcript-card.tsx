@@ -10,7 +10,6 @@ import { DirectionView, type Direction } from '~/components/ui/direction-view';
 import { Icon } from '~/components/ui/icon';
 import { Text } from '~/components/ui/text';
 import type { Segment } from '~/data/tables/segments';
-import { useTranscript } from '~/features/recording-detail/hooks/use-transcript';
 import { useServices } from '~/features/services-context';
 import { useObservable } from '~/hooks/use-observable';
 import { isRtlLanguage } from '~/i18n/languages';
@@ -18,6 +17,7 @@ import { selectBookmarks } from '~/store/bookmarks-slice';
 import { useAppSelector } from '~/store/hooks';
 import { selectRecording } from '~/store/recordings-slice';
 import { formatTimecode } from '~/utils/time-format';
+import { useLatestSegments } from '../hooks/use-latest-segments';
 
 const VISIBLE_SEGMENT_COUNT = 20;
 const END_TOLERANCE_POINTS = 24;
@@ -90,13 +90,12 @@ function FollowingScrollView({ label, children }: { label: string; children: Rea
 /** The latest segments of the running capture. */
 export function LiveTranscriptCard({ recordingId }: { recordingId: string }): ReactNode {
     const { t } = useTranslation();
-    const { segments, loadState } = useTranscript(recordingId);
+    const { segments, hasLoadFailed } = useLatestSegments(recordingId, VISIBLE_SEGMENT_COUNT);
     const liveState = useObservable(useServices().transcription.liveState);
     const bookmarks = useAppSelector(state => selectBookmarks(state, recordingId));
     const language = useAppSelector(state => selectRecording(state, recordingId)?.language);
     const direction = language && isRtlLanguage(language) ? 'rtl' : 'ltr';
-    const hasFailed = liveState?.status === 'failed' || loadState === 'failed';
-    const visibleSegments = segments.slice(-VISIBLE_SEGMENT_COUNT);
+    const hasFailed = liveState?.status === 'failed' || hasLoadFailed;
     const hasBookmarkBetween = (startMs: number, endMs = Infinity): boolean =>
         bookmarks.some(({ offsetMs }) => offsetMs >= startMs && offsetMs < endMs);
     return (
@@ -108,13 +107,13 @@ export function LiveTranscriptCard({ recordingId }: { recordingId: string }): Re
                 </Text>
             </View>
             <FollowingScrollView label={t('liveTranscript.title')}>
-                {visibleSegments.map((segment, index) => (
+                {segments.map((segment, index) => (
                     <LiveSegment
                         key={segment.id}
                         segment={segment}
                         direction={direction}
-                        isLatest={index === visibleSegments.length - 1}
-                        hasBookmark={hasBookmarkBetween(segment.startMs, visibleSegments[index + 1]?.startMs)}
+                        isLatest={index === segments.length - 1}
+                        hasBookmark={hasBookmarkBetween(segment.startMs, segments[index + 1]?.startMs)}
                     />
                 ))}
                 {hasFailed && <Banner icon={CircleAlert} message={t('liveTranscript.failed')} />}

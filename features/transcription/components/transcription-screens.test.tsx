@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createTestApp } from '~/dev/testing/create-test-app';
 import { renderApp } from '~/dev/testing/render-app';
-import { queueRecording, SAMPLE_TEXTS, startStalledJob } from '~/dev/testing/transcription-fixtures';
+import { advanceCaptureInBackground, queueRecording, SAMPLE_TEXTS, startStalledJob } from '~/dev/testing/transcription-fixtures';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { RecognitionError } from '~/platform/speech-recognizer';
 
@@ -95,9 +95,9 @@ describe('live transcript', () => {
 
     test('shows the latest segments and marks the one with a bookmark', async () => {
         await startCapture();
-        app.platform.clock.advance(5000);
+        advanceCaptureInBackground(app, 5000);
         app.capture.addBookmark();
-        app.platform.clock.advance(7000);
+        advanceCaptureInBackground(app, 7000);
         renderApp(app, '/record');
         expect(await screen.findByText(SAMPLE_TEXTS[1])).toBeOnTheScreen();
         expect(screen.getAllByLabelText('Marked')).toHaveLength(1);
@@ -106,7 +106,7 @@ describe('live transcript', () => {
     test('says that the audio is safe after a failure', async () => {
         app.platform.systemRecognizer.queueResponses(new RecognitionError('permission-denied', 'not-allowed'));
         await startCapture();
-        app.platform.clock.advance(6000);
+        advanceCaptureInBackground(app, 6000);
         renderApp(app, '/record');
         expect(await screen.findByText(/^The live transcript stopped\. Your audio is safe/)).toBeOnTheScreen();
     });
