@@ -51,6 +51,12 @@ const reactNativeOptions = {
     setupFilesAfterEnv: ['<rootDir>/dev/testing/screen-test-setup.ts'],
 };
 
+const phoneEntryOptions = {
+    ...reactNativeOptions,
+    transform: { ...reactNativeOptions.transform, '\\.css$': '<rootDir>/dev/testing/css-transformer.js' },
+    testMatch: ['**/*.phone.test.tsx'],
+};
+
 module.exports = {
     // The first screen test compiles React Native when the transform cache is cold.
     testTimeout: 120_000,
@@ -70,7 +76,7 @@ module.exports = {
             testMatch: ['**/*.test.tsx'],
             testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.tsx$'],
         },
-        { ...reactNativeOptions, displayName: 'phone-ios', preset: 'jest-expo/ios', testMatch: ['**/*.phone.test.tsx'] },
-        { ...reactNativeOptions, displayName: 'phone-android', preset: 'jest-expo/android', testMatch: ['**/*.phone.test.tsx'] },
+        { ...phoneEntryOptions, displayName: 'phone-ios', preset: 'jest-expo/ios' },
+        { ...phoneEntryOptions, displayName: 'phone-android', preset: 'jest-expo/android' },
     ],
 };
