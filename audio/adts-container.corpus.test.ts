@@ -1,12 +1,13 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { getCorpusPath } from '~/dev/corpus/speech-corpus';
 import { createId3Tag } from '~/dev/testing/adts-fixtures';
 import { createTestPlatform } from '~/dev/testing/create-test-platform';
 import { concatBytes } from '~/utils/bytes';
 
-const SPEECH_PATH = `${process.env.TEST_DATA_DIRECTORY}/audio/conversations/pyannote-sample.flac`;
-const ADTS_SAMPLE_PATH = `${process.env.TEST_DATA_DIRECTORY}/audio/formats/aac-adts.aac`;
+const SPEECH_PATH = getCorpusPath('conversations', 'pyannote-sample.flac');
+const ADTS_SAMPLE_PATH = getCorpusPath('formats', 'aac-adts.aac');
 
 function runFfmpeg(commandArguments: string[], input?: Uint8Array) {
     const { stdout, stderr, error } = spawnSync('ffmpeg', ['-v', 'error', ...commandArguments, '-'], { input, maxBuffer: 2 ** 28 });

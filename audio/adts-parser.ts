@@ -23,7 +23,7 @@ export interface AdtsSource {
 }
 
 /** Returns the size of the ID3v2 tag at offset, or 0 when there is none. */
-function getId3TagByteCount(bytes: Uint8Array, offset: number): number {
+export function getId3TagByteCount(bytes: Uint8Array, offset: number): number {
     const hasSignature = bytes[offset] === 0x49 && bytes[offset + 1] === 0x44 && bytes[offset + 2] === 0x33;
     if (!hasSignature) return 0;
     const sizeBytes = bytes.subarray(offset + 6, offset + ID3_HEADER_BYTE_COUNT);

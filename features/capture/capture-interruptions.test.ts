@@ -126,6 +126,15 @@ describe('recorder error', () => {
         expect(app.audioSession.isHeldByCapture.getValue()).toBe(false);
     });
 
+    test('in setAudioMode leaves no unsaved capture', async () => {
+        const app = await createCaptureApp({ overrides: { setAudioMode: () => Promise.reject(new Error('Session is in use')) } });
+
+        await app.capture.startRecording();
+
+        expect(getCaptureState(app).status).toBe('failed');
+        expect(getCaptureState(app).unsavedCaptures).toEqual({});
+    });
+
     test('at the start allows another start', async () => {
         const app = await createCaptureApp();
         app.platform.recorder.startError = new Error('Microphone is busy');

@@ -13,6 +13,7 @@ import type { TestApp } from '~/dev/testing/create-test-app';
 import { createTemporaryDirectory } from '~/dev/testing/test-cleanup';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { selectAllFileTombstones } from '~/store/file-tombstones-slice';
+import { pairedDeviceSaved } from '~/store/paired-devices-slice';
 import { recordingsRemoved } from '~/store/recordings-removed';
 import { deleteLibraryFiles } from '../library/file-deletion';
 
@@ -81,6 +82,16 @@ describe('crash during capture', () => {
         expect(recording.interruptions).toEqual([{ cause: 'crash', offsetMs: recording.durationMs }]);
     });
 
+    test('transcribes the recovered audio', async () => {
+        const app = await createCaptureApp();
+        const recordingId = await recordAudio(app, 3000);
+
+        await restartAndRecover(app);
+        await waitUntil(() => app.getRecording(recordingId).transcriptState === 'done');
+
+        expect(await app.transcripts.readSegments(recordingId)).toHaveLength(1);
+    });
+
     test('shows a notice', async () => {
         const app = await createCaptureApp();
         await recordAudio(app, 2000);
@@ -116,6 +127,24 @@ describe('local-only', () => {
         await app.capture.setLocalOnly(true);
 
         expect(await restartAndRecover(app)).toMatchObject([{ isLocalOnly: true }]);
+    });
+
+    test.each([
+        [true, 0],
+        [false, 1],
+    ])('set to %s gives a recovered recording %d sync items', async (isLocalOnly, expectedItemCount) => {
+        const app = await createCaptureApp();
+        const desktop = { id: 'studio', name: 'Studio', publicKey: '', pairedAt: 0, lastSeenAt: 0, host: '127.0.0.1', port: 0 };
+        app.store.dispatch(pairedDeviceSaved({ ...desktop, state: 'admitted', isCodeVerified: true }));
+        await app.persistence.waitForCommit();
+        failCommits(app);
+        await recordAudio(app, 2000);
+
+        await app.capture.setLocalOnly(isLocalOnly);
+        // Sync opens no connection in the background.
+        await restartAndRecover(app, { configure: platform => platform.lifecycle.setForeground(false) });
+
+        expect(app.store.getState().syncItems.ids).toHaveLength(expectedItemCount);
     });
 
     test('applies when it is chosen while the capture is starting', async () => {

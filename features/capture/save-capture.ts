@@ -48,7 +48,9 @@ async function mergeGroup({ files, partContainer }: Platform, { recordingId, par
     return audioFile;
 }
 
-function publishGroup(core: CoreServices, captureRecording: Recording, group: PartGroup, audioFile: FileInfo): void {
+function publishGroup(core: CoreServices, captureRecordingId: string, group: PartGroup, audioFile: FileInfo): void {
+    const captureRecording = selectRecording(core.store.getState(), captureRecordingId);
+    if (!captureRecording) throw new Error(`The store has no recording with captureRecordingId ${captureRecordingId}`);
     if (group.recordingId !== captureRecording.id) {
         addCapturedRecording(core, {
             ...pick(captureRecording, ['language', 'isLocalOnly', 'recState']),
@@ -79,10 +81,8 @@ export async function saveCapture(core: CoreServices, manifest: CaptureManifest,
     for (const group of groups) audioFiles.push(await mergeGroup(core.platform, group));
     for (const part of parts.filter(({ info }) => info === null)) await keepUnreadablePart(core, part.path);
 
-    const recording = selectRecording(core.store.getState(), manifest.recordingId);
-    if (!recording) throw new Error(`The store has no recording with id ${manifest.recordingId}`);
-    if (groups.length === 0) core.store.dispatch(recordingsRemoved([recording.id]));
-    groups.forEach((group, index) => publishGroup(core, recording, group, audioFiles[index]));
+    if (groups.length === 0) core.store.dispatch(recordingsRemoved([manifest.recordingId]));
+    groups.forEach((group, index) => publishGroup(core, manifest.recordingId, group, audioFiles[index]));
     if (groups.length > 1) core.notices.showNotice({ message: core.i18n.t('captureProblem.split') });
     // The parts are unlinked only after the commit. Persistence reports and retries a failed commit, and the next launch deletes them.
     deleteLibraryFiles(core, [...manifest.getPartPaths(), manifest.directory]).catch(noop);

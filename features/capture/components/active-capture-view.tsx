@@ -5,7 +5,7 @@ import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { BottomBar } from '~/components/layout/bottom-bar';
 import { Badge } from '~/components/ui/badge';
 import { Banner } from '~/components/ui/banner';
@@ -29,9 +29,6 @@ const PROBLEM_APPEARANCES = {
     'storage-full': { icon: HardDrive, tone: 'danger' },
 } as const satisfies Record<CaptureProblem, unknown>;
 
-/** Fractions of the window height. */
-const WAVEFORM_HEIGHTS = { withTranscript: 0.16, alone: 0.26 };
-
 function CaptureTimer(): ReactNode {
     return (
         <Text role="timer" variant="timer" align="center" isTabular>
@@ -50,23 +47,26 @@ export function ActiveCaptureView({ activeCapture }: { activeCapture: ActiveCapt
     const { recordingId, status, problem } = activeCapture;
     const { t } = useTranslation();
     const hasLiveTranscript = useIsLiveTranscriptActive();
-    const waveformHeight = Math.round(useWindowDimensions().height * WAVEFORM_HEIGHTS[hasLiveTranscript ? 'withTranscript' : 'alone']);
     const { labelKey, icon, tone } = STATUS_APPEARANCES[status];
     return (
         <>
             <ScrollView className="flex-1" contentContainerStyle={{ flexGrow: 1 }} alwaysBounceVertical={false}>
                 <View className="grow gap-2.5 px-4">
-                    <View className={clsx('gap-2.5 pb-2.5 pt-5', !hasLiveTranscript && 'grow justify-center')}>
-                        <View className="flex-row justify-center">
-                            <Badge icon={icon} label={t(labelKey)} tone={tone} isIconFilled={status === 'recording'} />
-                        </View>
-                        <CaptureTimer />
-                        <LiveWaveform recordingId={recordingId} isRecording={status === 'recording'} height={waveformHeight} />
+                    <View className={clsx('grow', hasLiveTranscript && 'max-h-2.5')} />
+                    <View className="flex-row justify-center">
+                        <Badge icon={icon} label={t(labelKey)} tone={tone} isIconFilled={status === 'recording'} />
                     </View>
+                    <CaptureTimer />
+                    <LiveWaveform
+                        recordingId={recordingId}
+                        isRecording={status === 'recording'}
+                        className={hasLiveTranscript ? 'mb-1.5 h-16 max-h-36 grow' : 'h-16 max-h-56 grow-[4]'}
+                    />
+                    {!hasLiveTranscript && <View className="grow" />}
                     {problem && <ProblemBanner problem={problem} />}
                     {hasLiveTranscript && (
                         // The absolute position keeps the transcript's length from changing the height of the scrolling content.
-                        <View className="min-h-36 grow">
+                        <View className="h-28 grow">
                             <View className="absolute inset-0">
                                 <LiveTranscriptCard recordingId={recordingId} />
                             </View>

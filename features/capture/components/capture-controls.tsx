@@ -6,7 +6,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { DirectionView } from '~/components/ui/direction-view';
 import { Icon } from '~/components/ui/icon';
 import { IconButton } from '~/components/ui/icon-button';
 import { SpringPressable } from '~/components/ui/spring-pressable';
@@ -21,6 +22,7 @@ import { FLOATING_SHADOW, useThemeColors } from '~/theme/colors';
 const WIDE_CONTROL_CLASS = 'min-h-16 flex-row items-center justify-center gap-2 rounded-full px-3';
 /** At 320 pt, the space between the round buttons holds no larger label. */
 const MAX_LABEL_SCALE = 1.3;
+const MIN_WIDTH_FOR_MARK_ICON = 375;
 
 /** One component for both states, so that a screen reader's focus stays on it. */
 function PauseResumeButton({ isPaused }: { isPaused: boolean }): ReactNode {
@@ -45,26 +47,36 @@ function MarkButton({ recordingId }: { recordingId: string }): ReactNode {
     const { capture } = useServices();
     const { formatNumber } = useFormatters();
     const bookmarkCount = useAppSelector(state => selectBookmarks(state, recordingId).length);
+    const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_MARK_ICON;
     return (
         <SpringPressable
             aria-label={t('capture.mark')}
             onPress={() => capture.addBookmark()}
             className="flex-1"
             contentClassName={clsx(WIDE_CONTROL_CLASS, 'bg-warning-surface')}>
-            <Icon icon={BookmarkPlus} size={22} color="warning" />
+            {hasIcon && <Icon icon={BookmarkPlus} size={22} color="warning" />}
             <Text
                 variant="row"
                 weight="semibold"
                 color="warning"
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 className="shrink">
                 {t('capture.mark')}
             </Text>
             {bookmarkCount > 0 && (
-                <Text variant="row" weight="regular" color="warning" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-                    · {formatNumber(bookmarkCount)}
-                </Text>
+                <View className="min-w-[22px] rounded-full bg-warning px-1.5 py-px">
+                    <Text
+                        variant="caption"
+                        weight="semibold"
+                        color="warning-surface"
+                        align="center"
+                        isTabular
+                        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                        {formatNumber(bookmarkCount)}
+                    </Text>
+                </View>
             )}
         </SpringPressable>
     );
@@ -123,16 +135,18 @@ function SavingIndicator(): ReactNode {
 export function CaptureControls({ recordingId, status }: ActiveCapture): ReactNode {
     const { t } = useTranslation();
     return (
-        <View className="w-full max-w-md flex-row items-center gap-2.5 self-center rounded-full bg-surface p-2.5" style={FLOATING_SHADOW}>
-            {(status === 'recording' || status === 'paused') && <PauseResumeButton isPaused={status === 'paused'} />}
-            {status === 'recording' && <MarkButton recordingId={recordingId} />}
-            {status === 'paused' && (
-                <Text color="text-secondary" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE} className="flex-1">
-                    {t('capture.resumeOrStop')}
-                </Text>
-            )}
-            {status === 'failed' && <RetryButton />}
-            {status === 'saving' ? <SavingIndicator /> : <StopButton />}
+        <View className="w-full max-w-md self-center rounded-full bg-surface p-2.5" style={FLOATING_SHADOW}>
+            <DirectionView direction="ltr" className="flex-row items-center gap-2.5">
+                {(status === 'recording' || status === 'paused') && <PauseResumeButton isPaused={status === 'paused'} />}
+                {status === 'recording' && <MarkButton recordingId={recordingId} />}
+                {status === 'paused' && (
+                    <Text color="text-secondary" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE} className="flex-1">
+                        {t('capture.resumeOrStop')}
+                    </Text>
+                )}
+                {status === 'failed' && <RetryButton />}
+                {status === 'saving' ? <SavingIndicator /> : <StopButton />}
+            </DirectionView>
         </View>
     );
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { range } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -100,27 +101,25 @@ function ScrollingWaveform({ recordingId, size, color }: WaveformProps & { recor
 interface LiveWaveformProps {
     recordingId: string;
     isRecording: boolean;
-    height: number;
+    /** Sets the height. */
+    className: string;
 }
 
-export function LiveWaveform({ recordingId, isRecording, height }: LiveWaveformProps): ReactNode {
+export function LiveWaveform({ recordingId, isRecording, className }: LiveWaveformProps): ReactNode {
     const { t } = useTranslation();
     const colors = useThemeColors();
-    const [width, setWidth] = useState(0);
+    const [size, setSize] = useState<WaveformSize>({ width: 0, height: 0 });
     const Waveform = useReducedMotion() ? StationaryWaveform : ScrollingWaveform;
     // A tab stays mounted behind the others, where drawing would only use battery.
-    const isVisible = useIsFocused() && width > 0;
+    const isVisible = useIsFocused() && size.width > 0;
     return (
         <View
             accessible
             role="img"
             aria-label={t('capture.level')}
-            className="mx-2 overflow-hidden"
-            style={{ height }}
-            onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-            {isVisible && (
-                <Waveform recordingId={recordingId} size={{ width, height }} color={colors[isRecording ? 'recording' : 'text-secondary']} />
-            )}
+            className={clsx('mx-2 overflow-hidden', className)}
+            onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}>
+            {isVisible && <Waveform recordingId={recordingId} size={size} color={colors[isRecording ? 'recording' : 'text-secondary']} />}
         </View>
     );
 }
