@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { isPocketSphinxInstalled } from './fakes/node/pocketsphinx-recognizer';
 import { startDevServer, type DevServer } from './server/dev-server';
 import { startMetro } from './server/expo-cli';
-import { createMetroPageSource } from './server/page-source';
+import { createMetroPageSource } from './server/metro-page-source';
 import { RECOGNIZER_DESCRIPTIONS } from './server/rpc-contract';
 
 const USAGE = 'Usage: npm run dev -- [--port N] [--data-directory D] [--recognizer pocketsphinx|scripted]';

@@ -1,6 +1,7 @@
 import { I18nManager } from 'react-native';
 import { createPreviewPlatform } from './browser/preview-platform';
 import { connectToDevServer, type ServerConnection } from './browser/server-connection';
+import { applyTextInputWorkarounds } from './text-input-workarounds';
 import { applyTextScale } from './text-scale';
 
 function showTerminationMessage(): void {
@@ -26,6 +27,7 @@ export async function launchApp(): Promise<void> {
     const platform = createPreviewPlatform(connection);
     applyLayoutDirection(platform.layoutDirection.isRtl());
     applyTextScale(connection.launchInfo.conditions.textScale);
+    applyTextInputWorkarounds();
     await document.fonts.load('1em "Inter Variable"');
     // UI libraries read the layout direction when they are imported.
     const { renderApp } = await import('./render-app');

@@ -8,6 +8,8 @@ body,
 
 #root {
     display: flex;
+    color-scheme: light dark;
+    background: light-dark(#f5f5f5, #000000);
 }
 
 /* Inter stands in for the phone's system font. */
@@ -35,13 +37,25 @@ body > div[style*='safe-area-inset'] {
     unicode-bidi: plaintext;
 }
 
-/* React Native swaps left and right text alignment in a right-to-left layout. */
-[dir='rtl'] :is(.text-left, [style*='text-align: left']) {
-    text-align: right !important;
+/* React Native swaps left and right text alignment inside a right-to-left view. */
+html[dir='rtl'],
+[style*='direction: rtl'] > * {
+    --left-alignment: right;
+    --right-alignment: left;
 }
 
-[dir='rtl'] :is(.text-right, [style*='text-align: right']) {
-    text-align: left !important;
+html[dir='ltr'],
+[style*='direction: ltr'] > * {
+    --left-alignment: left;
+    --right-alignment: right;
+}
+
+html .text-left {
+    text-align: var(--left-alignment);
+}
+
+html .text-right {
+    text-align: var(--right-alignment);
 }
 
 .termination-message {

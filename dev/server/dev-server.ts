@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import type { Desktop } from '../desktop/desktop';
 import { startDesktopPage } from '../desktop/page-server';
 import { startDesktop } from '../desktop/start-desktop';
 import { startModelHost, type ModelHost } from '../model-host/model-host';
@@ -22,7 +23,7 @@ export interface DevServer {
     url: string;
     phone: SimulatedPhone;
     modelHost: ModelHost;
-    desktop: Awaited<ReturnType<typeof startDesktop>>;
+    desktop: Desktop;
     desktopPageUrl: string;
     stop(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process'
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 
 const PREVIEW_DIRECTORY = join(__dirname, '../preview');
 const METRO_POLL_INTERVAL_MS = 250;
@@ -28,7 +29,11 @@ async function findFreePort(): Promise<number> {
 /** Resolves to Metro's URL once it responds. Metro is stopped when this process exits. */
 export async function startMetro(onExit: (exitCode: number | null) => void): Promise<string> {
     const port = await findFreePort();
-    const metro = spawnExpo(['start', '--localhost', '--port', String(port)], ['ignore', 'inherit', 'inherit']).once('exit', onExit);
+    const metro = spawnExpo(['start', '--localhost', '--port', String(port)], ['ignore', 'pipe', 'inherit']).once('exit', onExit);
+    createInterface({ input: metro.stdout! }).on('line', line => {
+        // Omits Metro's own address, at which the app cannot reach the dev server.
+        if (!line.includes('Waiting on')) console.log(line);
+    });
     process.once('exit', () => metro.kill());
     const url = `http://127.0.0.1:${port}`;
     await retry(() => fetch(`${url}/status`), { delay: METRO_POLL_INTERVAL_MS, retries: METRO_START_TIMEOUT_MS / METRO_POLL_INTERVAL_MS });

@@ -4,7 +4,6 @@
     --text-secondary: light-dark(#5c5f66, #a4a7ae);
     --accent: #1668dc;
     --danger: light-dark(#cf1322, #ff7875);
-    color-scheme: light dark;
     display: flex;
     flex: 1;
     align-items: center;
@@ -64,10 +63,12 @@
     justify-content: space-between;
     gap: 12px;
     min-height: 36px;
+    white-space: nowrap;
 }
 
 .condition-row select {
     width: 164px;
+    min-width: 0;
     height: 28px;
     padding: 0 6px;
     border: 0;
