@@ -1,14 +1,16 @@
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 import type { PreviewOptions } from '../support/fixtures';
 
-const DEFAULT_PROJECTS: Project<PreviewOptions>[] = [
+type ScreenshotProject = Project<PlaywrightTestOptions & PreviewOptions>;
+
+const DEFAULT_PROJECTS: ScreenshotProject[] = [
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'arabic', use: { initialConditions: { deviceLanguage: 'ar' } } },
 ];
 
-const OPTIONAL_PROJECTS: Project<PreviewOptions>[] = [
+const OPTIONAL_PROJECTS: ScreenshotProject[] = [
     { name: 'narrow', use: { viewport: { width: 320, height: 640 } } },
     { name: 'tablet', use: { viewport: { width: 820, height: 1180 } } },
     { name: 'large-text', use: { initialConditions: { textScale: 2 } } },
