@@ -26,7 +26,7 @@ export function Chip({ label, icon, isSelected, className, ...pressableProps }: 
             )}
             {...pressableProps}>
             {icon && <Icon icon={icon} size={15} color={color} />}
-            <Text color={color} numberOfLines={1} className="shrink">
+            <Text color={color} numberOfLines={2} className="shrink">
                 {label}
             </Text>
         </SpringPressable>

@@ -29,6 +29,11 @@ it('applies a right-to-left language after one reload', async () => {
     expect([app.platform.layoutDirection.isRtl(), getDirectionState(app)]).toEqual([true, 'applied']);
 });
 
+it('offers a reload at launch after the phone changed to a right-to-left language', async () => {
+    const app = await createTestApp({ configure: platform => (platform.device.preferredLanguages = ['he-IL']) });
+    expect(app.notices.pendingNotices.getValue()).toMatchObject([{ action: { label: app.i18n.t('appLanguage.reload') } }]);
+});
+
 it('asks to reopen the app when the reload did not change the direction', async () => {
     const app = await createTestApp({ settings: { uiLanguage: 'ar' } });
     await app.interfaceLanguage.requestReload();

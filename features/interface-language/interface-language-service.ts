@@ -24,6 +24,10 @@ export class InterfaceLanguageService {
         const { store, notices, i18n } = this.core;
         this.applyLanguage();
         if (this.directionState.getValue() === 'needs-reopen') notices.showNotice({ message: i18n.t('appLanguage.reopen') });
+        if (this.directionState.getValue() === 'needs-reload') {
+            const action = { label: i18n.t('appLanguage.reload'), onPress: () => void this.requestReload() };
+            notices.showNotice({ message: i18n.t('appLanguage.reloadMessage'), action });
+        }
         watchState(
             store,
             state => state.settings.uiLanguage,
