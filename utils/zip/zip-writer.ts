@@ -19,7 +19,7 @@ import {
 } from './zip-records';
 
 /** The CRC-32 of one block occupies the JavaScript thread for about one frame on Hermes. */
-export const CRC_BLOCK_BYTE_COUNT = 256 * 1024;
+const CRC_BLOCK_BYTE_COUNT = 256 * 1024;
 const COPY_BLOCK_BYTE_COUNT = 1024 * 1024;
 /** The share of a file's progress that its CRC-32 takes. */
 const CRC_PROGRESS_FRACTION = 0.8;
