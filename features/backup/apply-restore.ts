@@ -3,7 +3,7 @@ import { createSegment } from '~/data/tables/segments';
 import { bookmarkSaved } from '~/store/bookmarks-slice';
 import { desktopResultSaved } from '~/store/desktop-results-slice';
 import { restoringRecordingsChanged } from '~/store/imports-slice';
-import { recordingAdded, recordingsUpdated } from '~/store/recordings-slice';
+import { recordingAdded, recordingsUpdated, recordingUpdated } from '~/store/recordings-slice';
 import { mapWithProgress, type ReportProgress } from '~/utils/cancellable-task';
 import type { CoreServices } from '../core-services';
 import type { RecordingDetails } from './backup-format';
@@ -37,19 +37,23 @@ function addRows({ transcripts }: CoreServices, details: RecordingDetails, local
     ]);
 }
 
-async function addRecordings(core: CoreServices, { reader, stagedItems }: StagedRestore, reportProgress: ReportProgress): Promise<void> {
+async function restoreItem(core: CoreServices, reader: BackupReader, item: StagedItem, collectionIds: Map<string, string>): Promise<void> {
+    const { audio, paths } = item;
+    const audioFields = { audioPath: paths?.audioPath ?? null, audioBytes: audio?.sizeBytes ?? 0, audioSha256: audio?.sha256 ?? null };
+    if (paths) await core.platform.files.movePath(paths.stagedPath, paths.audioPath);
+    if (item.isAudioOnly) {
+        core.store.dispatch(recordingUpdated({ id: item.recordingId, changes: audioFields }));
+    } else {
+        const details = await reader.readDetails(item.details);
+        await addRows(core, details, { ...audioFields, collectionId: collectionIds.get(details.recording.collectionId ?? '') ?? null });
+    }
+}
+
+async function restoreItems(core: CoreServices, { reader, stagedItems }: StagedRestore, reportProgress: ReportProgress): Promise<void> {
     const collectionIds = mergeCollections(core.store, reader.manifest.collections);
     let uncommittedBytes = 0;
     await mapWithProgress(stagedItems, { getByteCount: item => item.details.sizeBytes, reportProgress }, async item => {
-        const { audio, paths } = item;
-        const details = await reader.readDetails(item.details);
-        if (paths) await core.platform.files.movePath(paths.stagedPath, paths.audioPath);
-        await addRows(core, details, {
-            audioPath: paths?.audioPath ?? null,
-            audioBytes: audio?.sizeBytes ?? 0,
-            audioSha256: audio?.sha256 ?? null,
-            collectionId: collectionIds.get(details.recording.collectionId ?? '') ?? null,
-        });
+        await restoreItem(core, reader, item, collectionIds);
         uncommittedBytes += item.details.sizeBytes;
         if (uncommittedBytes < MAX_UNCOMMITTED_JSON_BYTES) return;
         await core.persistence.waitForCommit();
@@ -71,7 +75,7 @@ export async function applyRestore(core: CoreServices, restore: StagedRestore, r
     try {
         mergeCorrections(store, reader.manifest.corrections);
         store.dispatch(recordingsUpdated(deletedIds.map(id => ({ id, changes: { deletedAt: null } }))));
-        await addRecordings(core, restore, reportProgress);
+        await restoreItems(core, restore, reportProgress);
     } finally {
         store.dispatch(restoringRecordingsChanged([]));
         await deleteOrphanedAudio(core);

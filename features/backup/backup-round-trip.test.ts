@@ -139,6 +139,14 @@ describe('a restore into an existing library', () => {
         expect(source.getRecording(ferry.id).note).toBe('Newer note');
     });
 
+    test('replaces a missing audio file', async () => {
+        const archive = await createLibraryBackup(source);
+        await source.platform.files.deletePath(ferry.audioPath);
+        await restoreArchive(source, archive);
+
+        expect(await source.platform.files.getFileInfo(ferry.audioPath)).toMatchObject({ sizeBytes: ferry.audioBytes });
+    });
+
     test('brings a recording back from Recently deleted', async () => {
         const archive = await createLibraryBackup(source);
         source.deletion.moveToRecentlyDeleted([ferry.id]);

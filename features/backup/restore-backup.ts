@@ -48,16 +48,16 @@ async function extractAudio(
     });
 }
 
-/** Resolves to the number of recordings that the library gained. The library changes only after everything to be added is verified. */
+/** Resolves to the number of restored recordings. The library changes only after everything to be added is verified. */
 export async function restoreBackup(core: CoreServices, archive: ExternalFile, reportProgress: ReportProgress): Promise<number> {
     const { files } = core.platform;
     try {
         await copyArchive(files, archive);
         const reader = await BackupReader.openArchive(core.platform, ARCHIVE_PATH);
-        const { newItems, deletedIds } = await planRestore(core, reader, scaleProgress(reportProgress, 0.1, 0.2));
-        const stagedItems = await extractAudio(core, reader, newItems, scaleProgress(reportProgress, 0.2, 0.8));
+        const { missingItems, deletedIds } = await planRestore(core, reader, scaleProgress(reportProgress, 0.1, 0.2));
+        const stagedItems = await extractAudio(core, reader, missingItems, scaleProgress(reportProgress, 0.2, 0.8));
         await applyRestore(core, { reader, stagedItems, deletedIds }, scaleProgress(reportProgress, 0.8, 1));
-        return newItems.length + deletedIds.length;
+        return new Set([...missingItems.map(item => item.recordingId), ...deletedIds]).size;
     } finally {
         // The next start-up deletes whatever remains.
         await files.deletePath(STAGING_DIRECTORY).catch(noop);

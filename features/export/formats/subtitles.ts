@@ -9,14 +9,11 @@ type Cue = Pick<Segment, 'startMs' | 'endMs' | 'speakerKey' | 'text'>;
 
 const MS_PER_HOUR = 3_600_000;
 
-/** A cue has at most 84 characters, the customary two lines of 42. These are its possible ends, in order of preference. */
-const CUE_PATTERNS = {
-    endOfText: '\\S.{0,83}$',
-    punctuation: '\\S.{30,82}(?:[.!?…,;:،؟।](?=\\s)|[。！？、，])',
-    whitespace: '\\S.{0,83}(?=\\s)',
-    anyCharacter: '\\S{1,84}\\p{M}*',
-};
-const CUE_TEXT = new RegExp(Object.values(CUE_PATTERNS).join('|'), 'gsu');
+/**
+ * A cue has at most 84 characters, the customary two lines of 42.
+ * In order of preference it ends with the text, after punctuation, before whitespace, or after any character.
+ */
+const CUE_TEXT = /\S.{0,83}$|\S.{30,82}(?:[.!?…,;:،؟।](?=\s)|[。！？、，])|\S.{0,83}(?=\s)|\S{1,84}\p{M}*/gsu;
 
 /** The start of a tag, a style override, an escape sequence, an entity or a timing arrow. */
 const SRT_MARKUP_START = /[<{\\]|&(?=#?\w+;)|--(?=>)/g;
