@@ -10,6 +10,8 @@ const NUMBERED_SEGMENTS = Array.from({ length: 120 }, (_, index) => ({
     startMs: index * 1000,
     endMs: index * 1000 + 900,
 }));
+/** The fixture starts a segment every 5 s. */
+const THREE_HOUR_SEGMENTS = Array.from({ length: 2160 }, (_, index) => `Line ${index}.`);
 
 async function recordFirstLine(app: AppDriver) {
     await app.getByRole('tab', 'tabs.record').click();
@@ -96,12 +98,20 @@ test('follows playback until the user scrolls away', async ({ app, page }) => {
     await expect(page.getByTestId('active-segment')).toBeInViewport();
 });
 
-test('scrolls to a match at the end of a long transcript', async ({ app }) => {
+test('finds the last segment of a 3-hour transcript', async ({ app }) => {
     await app.launch();
-    await app.navigate(`/recording/${await app.addRecording({ segments: NUMBERED_SEGMENTS })}`);
+    await app.navigate(`/recording/${await app.addRecording({ segments: THREE_HOUR_SEGMENTS })}`);
     await app.getButton('detail.find').click();
 
-    await app.getByRole('searchbox', 'detail.find').pressSequentially('line 110');
+    await app.getByRole('searchbox', 'detail.find').pressSequentially('line 2159');
 
-    await expect(getSegment(app, 'Line 110.')).toBeInViewport();
+    await expect(getSegment(app, 'Line 2159.')).toBeInViewport();
+});
+
+test('opens a 3-hour transcript at positionMs', async ({ app }) => {
+    await app.launch();
+
+    await app.navigate(`/recording/${await app.addRecording({ segments: THREE_HOUR_SEGMENTS })}?positionMs=7500000`);
+
+    await expect(getSegment(app, 'Line 1500.')).toBeInViewport();
 });

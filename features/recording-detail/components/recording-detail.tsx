@@ -32,7 +32,7 @@ interface RecordingDetailProps {
 export function RecordingDetail({ recording, initialPositionMs }: RecordingDetailProps): ReactNode {
     const { id: recordingId, interruptions } = recording;
     const { playback } = useServices();
-    const transcript = useTranscript(recordingId);
+    const transcript = useTranscript(recording);
     const { segments } = transcript;
     const bookmarks = useAppSelector(state => selectBookmarks(state, recordingId));
     const items = useMemo(() => buildTranscriptItems(segments, bookmarks, interruptions), [segments, bookmarks, interruptions]);

@@ -38,7 +38,8 @@ function TranscriptPlaceholder({ recording, transcript, hasAudio, onOpenSheet }:
             </EmptyState>
         );
     }
-    if (recording.transcriptState === 'queued' || recording.transcriptState === 'running') return <TranscriptSkeleton />;
+    const isTranscribing = recording.transcriptState === 'queued' || recording.transcriptState === 'running';
+    if (isTranscribing || transcript.loadState === 'partial') return <TranscriptSkeleton />;
     if (recording.transcriptState !== 'done' || transcript.segments.length > 0) return null;
     return (
         <EmptyState icon={MessageSquareOff} title={t('detail.noSpeechTitle')} message={hasAudio ? t('detail.noSpeechMessage') : undefined}>
