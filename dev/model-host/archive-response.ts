@@ -3,20 +3,9 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readArchiveRange, type GeneratedArchive } from './generated-archive';
 
-/** 'truncate' closes the connection at the middle of the archive, and 'stall' stops sending there. */
-export const MODEL_HOST_FAULTS = [
-    'none',
-    'unavailable',
-    'login-page',
-    'wrong-size',
-    'ignore-range',
-    'truncate',
-    'stall',
-    'corrupt',
-] as const;
-
 export interface ModelHostBehavior {
-    fault: (typeof MODEL_HOST_FAULTS)[number];
+    /** 'truncate' closes the connection at the middle of the archive, and 'stall' stops sending there. */
+    fault: 'none' | 'unavailable' | 'login-page' | 'wrong-size' | 'ignore-range' | 'truncate' | 'stall' | 'corrupt';
     /** Null sends at full speed. */
     bytesPerSecond: number | null;
 }

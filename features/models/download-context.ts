@@ -3,7 +3,7 @@ import type { CatalogModel } from '~/platform/model-runtime';
 import type { CoreServices } from '../core-services';
 import type { ModelPaths } from './model-paths';
 
-export type DownloadPhase = 'transferring' | 'verifying' | 'extracting';
+type DownloadPhase = 'transferring' | 'verifying' | 'extracting';
 
 export interface DownloadProgress {
     phase: DownloadPhase;
