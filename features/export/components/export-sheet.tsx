@@ -8,7 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -100,26 +100,33 @@ function ExportProgress(): ReactNode {
 function OpenExportSheet({ recordingIds, onClose }: ExportSheetProps): ReactNode {
     const { t } = useTranslation();
     const { exporter } = useServices();
+    const { formatNumber } = useFormatters();
     const recordings = useAppSelector(state => selectRecordings(state, recordingIds), shallowEqual);
     const options = useExportOptions(recordings);
     const [activeTitle, setActiveTitle] = useState<string | null>(null);
+    const isDismissed = useRef(false);
     const isExporting = activeTitle !== null;
 
     async function runExport(option: ExportOption): Promise<void> {
         setActiveTitle(option.title);
         await option.shareFile();
+        // After a dismissal, onClose could close another sheet that the user has opened since.
+        if (!isDismissed.current) onClose();
+    }
+
+    function dismissSheet(): void {
+        isDismissed.current = true;
+        if (isExporting) exporter.task.cancelOperation();
         onClose();
     }
 
-    /** A cancelled export closes the sheet when it has stopped. */
-    function requestClose(): void {
-        if (isExporting) exporter.task.cancelOperation();
-        else onClose();
-    }
-
-    const cancelButton = isExporting && <Button variant="link" label={t('actions.cancel')} onPress={requestClose} />;
+    const recordingCount = t('search.recordingCount', { count: recordings.length, number: formatNumber(recordings.length) });
+    const cancelButton = isExporting && <Button variant="link" size="small" label={t('actions.cancel')} onPress={dismissSheet} />;
     return (
-        <Sheet isOpen title={t('detail.export')} titleAccessory={cancelButton} onClose={requestClose}>
+        <Sheet isOpen title={t('detail.export')} titleAccessory={cancelButton} onClose={dismissSheet}>
+            <Text color="text-secondary" numberOfLines={1} className="-mt-4">
+                {recordings.length === 1 ? recordings[0].title : recordingCount}
+            </Text>
             {recordings.some(recording => recording.transcriptState !== 'done') && (
                 <Banner icon={Hourglass} message={t('export.incomplete')} />
             )}
