@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
-import { appendFileSync } from 'node:fs';
+import { appendFileSync, statSync } from 'node:fs';
 import { SAMPLE_CONVERSATION, SAMPLES } from '~/dev/samples/sample-audio';
 import { getSampleFilePath } from '~/dev/samples/sample-files';
 import type { AudioMode, SetAudioMode } from '~/platform/audio-player';
@@ -34,6 +34,8 @@ export class NodeAudioRecorder implements AudioRecorder {
     isStalled = false;
     /** While set, startPart rejects with this error. */
     startError: Error | null = null;
+    /** Runs synchronously after frames were appended to the part at startOffset. */
+    afterWrite: ((partPath: string, startOffset: number) => void) | null = null;
     readonly partPaths: string[] = [];
     readonly audioModes: AudioMode[] = [];
     /** The duration of all frames written so far, in all parts. */
@@ -127,7 +129,10 @@ export class NodeAudioRecorder implements AudioRecorder {
         const frames = Array.from({ length: dueFrameCount }, () => (this.isSilenced ? source.silentFrame : source.readNextFrame()));
         this.part.frameCount += frames.length;
         if (this.isStalled || files.isDiskFull) return;
-        appendFileSync(files.getAbsolutePath(path), Buffer.concat(frames));
+        const absolutePath = files.getAbsolutePath(path);
+        const startOffset = statSync(absolutePath, { throwIfNoEntry: false })?.size ?? 0;
+        appendFileSync(absolutePath, Buffer.concat(frames));
+        this.afterWrite?.(path, startOffset);
         this.writtenDurationMs += frames.length * source.frameDurationMs;
     }
 }

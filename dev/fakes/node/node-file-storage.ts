@@ -36,6 +36,8 @@ export class NodeFileStorage implements FileStorage {
     isDiskFull = false;
     /** Runs before each operation. An error that it throws fails the operation. */
     beforeOperation: ((operation: FileOperation) => void) | null = null;
+    /** Runs synchronously after a write, append or copy, which wrote the bytes of the file from startOffset. */
+    afterWrite: ((operation: FileOperation, startOffset: number) => void) | null = null;
     readonly releasedExternalFiles: ExternalFile[] = [];
 
     constructor(
@@ -130,7 +132,9 @@ export class NodeFileStorage implements FileStorage {
         return this.runOperation(name, path, absolutePath => {
             if (this.isDiskFull) throw new StorageFullError(`No space left to write path ${path}`);
             fs.mkdirSync(dirname(absolutePath), { recursive: true });
+            const startOffset = name === 'appendFile' ? (this.describeFile(path)?.sizeBytes ?? 0) : 0;
             writeFile(absolutePath);
+            this.afterWrite?.({ name, path }, startOffset);
         });
     }
 

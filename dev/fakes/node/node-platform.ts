@@ -19,6 +19,8 @@ import { NodeSqlite } from './node-sqlite';
 import { PocketSphinxRecognizer } from './pocketsphinx-recognizer';
 import { ProcessLifetime } from './process-lifetime';
 
+export const SECRETS_PATH = 'keychain.json';
+
 const DECODER_CLASSES = { node: NodeAudioDecoder, ffmpeg: FfmpegAudioDecoder };
 const RECOGNIZER_CLASSES = { scripted: ScriptedRecognizer, pocketsphinx: PocketSphinxRecognizer };
 
@@ -79,7 +81,7 @@ export function createNodePlatform(options: NodePlatformOptions): NodePlatform {
         http: new LoopbackHttpClient(lifetime),
         tcp: new LoopbackTcpClient(lifetime),
         crypto: nodeCryptoProvider,
-        secrets: new FileSecretStore(files.getAbsolutePath('keychain.json'), lifetime),
+        secrets: new FileSecretStore(files.getAbsolutePath(SECRETS_PATH), lifetime),
         terminate: () => lifetime.terminate(),
     };
     return Object.assign(platform, overrides);
