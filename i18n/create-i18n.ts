@@ -1,15 +1,13 @@
 import { createInstance, type BackendModule, type i18n } from 'i18next';
 // Hermes has no Intl.PluralRules, and without it i18next selects wrong plural forms silently.
 import 'intl-pluralrules';
-import { english } from './english';
 import { FALLBACK_LANGUAGE_CODE } from './languages';
 import { LOCALES } from './locale-index';
 
 const bundledLocaleBackend: BackendModule = {
     type: 'backend',
     init: () => undefined,
-    read: (languageCode, _namespace, callback) =>
-        callback(null, languageCode === 'en' ? english : (LOCALES[languageCode]?.loadStrings() ?? {})),
+    read: (languageCode, _namespace, callback) => callback(null, LOCALES[languageCode].loadStrings()),
 };
 
 /** Evaluates only the files of languageCode and English. changeLanguage evaluates another one synchronously. */

@@ -3,7 +3,7 @@ const path = require('node:path');
 const { AndroidConfig, withStringsXml } = require('expo/config-plugins');
 
 const LOCALE_DIRECTORY = path.join(__dirname, '../i18n/locales');
-const english = require('../i18n/english/permissions.json');
+const english = require('../i18n/locales/en.json');
 
 /** A missing translation falls back to English, because iOS would otherwise show the key. */
 function getNativeTexts(translations) {

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { FALLBACK_LANGUAGE_CODE, INTERFACE_LANGUAGES } from '~/i18n/languages';
 
@@ -8,7 +8,6 @@ export const LOCALE_INDEX_PATH = path.join(I18N_DIRECTORY, 'locale-index.ts');
 /** Reads a locale file as a map from "group.key" to its string. */
 export function readLocaleStrings(languageCode: string): Map<string, string> {
     const filePath = path.join(I18N_DIRECTORY, 'locales', `${languageCode}.json`);
-    if (!existsSync(filePath)) return new Map();
     const groups: Record<string, Record<string, string>> = JSON.parse(readFileSync(filePath, 'utf8'));
     return new Map(
         Object.entries(groups).flatMap(([group, strings]) => Object.entries(strings).map(([key, text]) => [`${group}.${key}`, text])),
@@ -25,7 +24,7 @@ function countMessages(languageCode: string): number {
 
 /** Rounded down, so that 100 means complete. The plural forms of a message count once. */
 export function computeCompleteness(languageCode: string): number {
-    return Math.floor((100 * countMessages(languageCode)) / countMessages(FALLBACK_LANGUAGE_CODE)) || 0;
+    return Math.floor((100 * countMessages(languageCode)) / countMessages(FALLBACK_LANGUAGE_CODE));
 }
 
 export function buildLocaleIndex(): string {
