@@ -24,4 +24,6 @@ export interface AudioRecorder {
     getStatus(): RecorderStatus;
     /** The listener runs from a native event, so it also runs in the background. */
     subscribeToPartEnd(listener: (reason: PartEndReason) => void): Unsubscribe;
+    /** Where the system suspends timers during a capture, the listener runs from a native event at least once per second of a part. */
+    subscribeToHeartbeat(listener: () => void): Unsubscribe;
 }

@@ -48,6 +48,10 @@ describe('expo-audio on Android', () => {
         expect(readKotlinSource('AudioRecorder.kt')).toContain('isRecording = true isPaused = false pollForInterruption()');
     });
 
+    test('sends heartbeats while recording', () => {
+        expect(readKotlinSource('AudioRecorder.kt')).toContain('} else { emitHeartbeat() }');
+    });
+
     test("distinguishes the notification's action from an interruption", () => {
         expect(readKotlinSource('service/AudioRecordingService.kt')).toContain('stopRecording(isPausedByUser = true)');
     });

@@ -141,7 +141,7 @@ describe('stop', () => {
         await app.capture.stopRecording();
 
         expect(selectAllRecordings(app.store.getState())).toEqual([]);
-        expect(getNoticeMessages(app)).toEqual(['Nothing was recorded.']);
+        expect(getNoticeMessages(app)).toEqual([app.i18n.t('captureProblem.nothingRecorded')]);
     });
 
     test('saves and commits in the background, where timers are suspended', async () => {

@@ -137,7 +137,7 @@ export class CaptureService {
         this.monitor = new PartMonitor(this.core.platform, partPath, {
             onLevel: levelDb => this.meter.setValue(advanceMeterReading(this.meter.getValue(), session.getElapsedMs(), levelDb)),
             onWarning: warning => this.showWarning(warning),
-            onRecorderStopped: () => this.handlePartEnd('interrupted'),
+            onPartEnd: reason => this.handlePartEnd(reason),
         });
         this.monitor.start();
     }

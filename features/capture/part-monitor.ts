@@ -1,8 +1,11 @@
+import { noop } from 'es-toolkit';
+import type { PartEndReason } from '~/platform/audio-recorder';
 import type { CancelTimer } from '~/platform/clock';
 import type { Platform } from '~/platform/platform';
+import type { Unsubscribe } from '~/platform/unsubscribe';
 import type { CaptureWarning } from '~/store/capture-slice';
 import { BAR_DURATION_MS } from './level-meter';
-import { hasFreeBytes, LOW_FREE_BYTES } from './storage-limits';
+import { EXHAUSTED_FREE_BYTES, hasFreeBytes, LOW_FREE_BYTES } from './storage-limits';
 
 const BACKGROUND_POLL_INTERVAL_MS = 1000;
 const HEALTH_CHECK_INTERVAL_MS = 1000;
@@ -14,13 +17,15 @@ export interface PartObserver {
     onLevel(levelDb: number): void;
     /** Called when the warning changes. */
     onWarning(warning: CaptureWarning | null): void;
-    /** The recorder stopped without an event. */
-    onRecorderStopped(): void;
+    /** The recorder stopped, or can no longer write, without an event. */
+    onPartEnd(reason: PartEndReason): void;
 }
 
-/** Polls the recorder and its open part. It only observes, so capture is unaffected when Android suspends timers. */
+/** Polls the recorder and its open part from a timer, and from the recorder's heartbeat while Android suspends timers. */
 export class PartMonitor {
-    private cancelTimer: CancelTimer | null = null;
+    private cancelTimer: CancelTimer = noop;
+    private unsubscribeFromHeartbeat: Unsubscribe = noop;
+    private isStopped = false;
     private warning: CaptureWarning | null = null;
     private partBytes = 0;
     private lastGrowthMs: number;
@@ -37,16 +42,28 @@ export class PartMonitor {
     }
 
     start(): void {
-        const { clock, lifecycle } = this.platform;
-        this.cancelTimer = clock.startTimer(lifecycle.isForeground() ? BAR_DURATION_MS : BACKGROUND_POLL_INTERVAL_MS, () => {
-            this.start();
-            this.pollRecorder();
+        this.schedulePoll();
+        this.unsubscribeFromHeartbeat = this.platform.recorder.subscribeToHeartbeat(() => {
+            if (this.isHealthCheckDue()) this.pollRecorder();
         });
     }
 
     stop(): void {
-        this.cancelTimer?.();
-        this.cancelTimer = null;
+        this.isStopped = true;
+        this.cancelTimer();
+        this.unsubscribeFromHeartbeat();
+    }
+
+    private schedulePoll(): void {
+        const { clock, lifecycle } = this.platform;
+        this.cancelTimer = clock.startTimer(lifecycle.isForeground() ? BAR_DURATION_MS : BACKGROUND_POLL_INTERVAL_MS, () => {
+            this.schedulePoll();
+            this.pollRecorder();
+        });
+    }
+
+    private isHealthCheckDue(): boolean {
+        return this.platform.clock.getMonotonicMs() - this.lastHealthCheckMs >= HEALTH_CHECK_INTERVAL_MS;
     }
 
     private pollRecorder(): void {
@@ -54,7 +71,7 @@ export class PartMonitor {
         const nowMs = this.platform.clock.getMonotonicMs();
         this.silenceStartMs = levelDb > DIGITAL_SILENCE_DB ? null : (this.silenceStartMs ?? nowMs);
         this.observer.onLevel(levelDb);
-        if (nowMs - this.lastHealthCheckMs < HEALTH_CHECK_INTERVAL_MS) return;
+        if (!this.isHealthCheckDue()) return;
         this.lastHealthCheckMs = nowMs;
         void this.checkHealth(nowMs);
     }
@@ -64,10 +81,12 @@ export class PartMonitor {
         // An unreadable part counts as one that has stopped growing.
         const partFile = await files.getFileInfo(this.partPath).catch(() => null);
         const freeBytes = await files.getFreeBytes().catch(() => null);
-        if (!this.cancelTimer) return;
-        if (!recorder.getStatus().isRecording) return this.observer.onRecorderStopped();
+        if (this.isStopped) return;
+        const hasGrown = partFile !== null && partFile.sizeBytes > this.partBytes;
+        if (!hasGrown && !hasFreeBytes(freeBytes, EXHAUSTED_FREE_BYTES)) return this.observer.onPartEnd('error');
+        if (!recorder.getStatus().isRecording) return this.observer.onPartEnd('interrupted');
 
-        if (partFile && partFile.sizeBytes > this.partBytes) {
+        if (hasGrown) {
             this.partBytes = partFile.sizeBytes;
             this.lastGrowthMs = this.platform.clock.getMonotonicMs();
         }

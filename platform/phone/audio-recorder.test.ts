@@ -108,6 +108,15 @@ test('releases the native recorder when stop rejects', async () => {
     expect(nativeRecorder.release).toHaveBeenCalledTimes(1);
 });
 
+test('reports a status event that is not a finish event as a heartbeat', async () => {
+    const { recorder, endReasons, startPart } = createRecorder();
+    const listener = jest.fn();
+    recorder.subscribeToHeartbeat(listener);
+    (await startPart()).emit('recordingStatusUpdate', { isFinished: false });
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(endReasons).toEqual([]);
+});
+
 test('reports the duration and level of the current part', async () => {
     const { recorder, startPart } = createRecorder();
     await startPart();

@@ -36,7 +36,8 @@ function getEndReason(event: FinishEvent): PartEndReason {
 /** Each part has its own native recorder, because the finish event of a part can arrive after the next part has started. */
 export class PhoneAudioRecorder implements AudioRecorder {
     readonly partDirectory: string;
-    private readonly listeners = new Set<(reason: PartEndReason) => void>();
+    private readonly partEndListeners = new Set<(reason: PartEndReason) => void>();
+    private readonly heartbeatListeners = new Set<() => void>();
     private recorder: ExpoAudio.AudioRecorder | null = null;
     private heldPeak = { levelDb: SILENCE_DB, expiryMs: 0 };
 
@@ -54,6 +55,7 @@ export class PhoneAudioRecorder implements AudioRecorder {
         // The constructor takes flattened platform options, and prepareToRecordAsync takes nested ones.
         const recorder = new this.audio.AudioModule.AudioRecorder({ ...options, ...options[this.operatingSystem] });
         this.recorder = recorder;
+        this.watchForHeartbeat(recorder);
         this.watchForFinish(recorder);
         await recorder.prepareToRecordAsync(options);
         if (!recorder.uri) throw new Error('The prepared recorder has no uri');
@@ -83,8 +85,13 @@ export class PhoneAudioRecorder implements AudioRecorder {
     }
 
     subscribeToPartEnd(listener: (reason: PartEndReason) => void): Unsubscribe {
-        this.listeners.add(listener);
-        return () => this.listeners.delete(listener);
+        this.partEndListeners.add(listener);
+        return () => this.partEndListeners.delete(listener);
+    }
+
+    subscribeToHeartbeat(listener: () => void): Unsubscribe {
+        this.heartbeatListeners.add(listener);
+        return () => this.heartbeatListeners.delete(listener);
     }
 
     /** Android reports the peak since the previous getStatus call, so the second of two consecutive calls would read silence. */
@@ -94,12 +101,19 @@ export class PhoneAudioRecorder implements AudioRecorder {
         return this.heldPeak.levelDb;
     }
 
+    /** The expo-audio patch sends these events on Android. iOS keeps timers running during a capture. */
+    private watchForHeartbeat(recorder: ExpoAudio.AudioRecorder): void {
+        recorder.addListener('recordingStatusUpdate', event => {
+            if (!event.isFinished) this.heartbeatListeners.forEach(listener => listener());
+        });
+    }
+
     /** Reports the first finish event that stopPart did not cause. iOS can send two for one interruption. */
     private watchForFinish(recorder: ExpoAudio.AudioRecorder): void {
         const subscription = recorder.addListener('recordingStatusUpdate', event => {
             if (!event.isFinished || this.recorder !== recorder) return;
             subscription.remove();
-            this.listeners.forEach(listener => listener(getEndReason(event)));
+            this.partEndListeners.forEach(listener => listener(getEndReason(event)));
         });
     }
 }

@@ -32,6 +32,8 @@ export class NodeAudioRecorder implements AudioRecorder {
     isSilenced = false;
     /** Discards frames while getStatus still reports capture. */
     isStalled = false;
+    /** With false, a full disk discards frames without an event, as it can on Android. */
+    reportsWriteErrors = true;
     /** While set, startPart rejects with this error. */
     startError: Error | null = null;
     /** Runs synchronously after frames were appended to the part at startOffset. */
@@ -43,6 +45,8 @@ export class NodeAudioRecorder implements AudioRecorder {
 
     private readonly partEnds = new Emitter<PartEndReason>();
     readonly subscribeToPartEnd = this.partEnds.subscribe;
+    private readonly heartbeats = new Emitter();
+    readonly subscribeToHeartbeat = this.heartbeats.subscribe;
     private state: 'idle' | 'prepared' | 'recording' | 'failed' = 'idle';
     private nextSource = new LoopingAdtsSource(getSampleFilePath(SAMPLE_CONVERSATION.fileName));
     private part = { path: '', source: this.nextSource, startMs: 0, frameCount: 0 };
@@ -116,9 +120,10 @@ export class NodeAudioRecorder implements AudioRecorder {
 
     private scheduleWrite(): void {
         this.cancelTimer = this.dependencies.clock.startNativeTimer(WRITE_INTERVAL_MS, () => {
-            if (this.dependencies.files.isDiskFull) return this.endPart('error');
+            if (this.dependencies.files.isDiskFull && this.reportsWriteErrors) return this.endPart('error');
             this.writeDueFrames();
             this.scheduleWrite();
+            this.heartbeats.emit();
         });
     }
 

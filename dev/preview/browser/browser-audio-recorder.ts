@@ -28,6 +28,8 @@ export class BrowserAudioRecorder implements AudioRecorder {
 
     private readonly partEnds = new Emitter<PartEndReason>();
     readonly subscribeToPartEnd = this.partEnds.subscribe;
+    /** Emits nothing, because a browser keeps its timers running during a capture. */
+    readonly subscribeToHeartbeat = new Emitter().subscribe;
     private part: Part | null = null;
     private status = IDLE_STATUS;
     /** The number of samples in all parts of the current capture. */
