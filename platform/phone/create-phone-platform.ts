@@ -37,7 +37,7 @@ import { PhoneFileStorage } from './file-storage';
 import { haptics } from './haptics';
 import { createHttpClient } from './http-client';
 import { layoutDirection } from './layout-direction';
-import type { ContentFilesModule } from './native-modules';
+import type { ContentFilesModule, FileFlushModule } from './native-modules';
 import { createNetworkMonitor } from './network-monitor';
 import { notifier } from './notifier';
 import { createPermissions } from './permissions';
@@ -54,7 +54,8 @@ import { createTcpClient } from './tcp-client';
 export function createPhonePlatform(): Platform {
     const operatingSystem = ReactNativePlatform.OS === 'ios' ? 'ios' : 'android';
     const paths = createDocumentPaths(Paths.document.uri);
-    const fileLibraries = { Directory, File, FileMode, Paths, getFreeDiskStorageAsync, getInfoAsync, hash };
+    const fileFlush = requireNativeModule<FileFlushModule>('FileFlush');
+    const fileLibraries = { Directory, File, FileMode, Paths, getFreeDiskStorageAsync, getInfoAsync, hash, fileFlush };
     const externalFiles =
         operatingSystem === 'ios'
             ? createIosExternalFiles(fileLibraries, paths)

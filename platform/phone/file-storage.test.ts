@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import * as fileSystem from '~/dev/testing/fake-expo-file-system';
@@ -11,7 +12,10 @@ import { PhoneFileStorage } from './file-storage';
 function createStorage(availableDiskSpace = 1e9) {
     const paths = createDocumentPaths(`${pathToFileURL(createTemporaryDirectory())}/`);
     const externalFiles = createIosExternalFiles(fileSystem, paths);
-    return { paths, externalFiles, files: new PhoneFileStorage({ ...fileSystem, Paths: { availableDiskSpace } }, paths, externalFiles) };
+    const flushedContents = [];
+    const fileFlush = { flushFile: async absolutePath => void flushedContents.push(await readFile(absolutePath, 'utf8')) };
+    const files = new PhoneFileStorage({ ...fileSystem, Paths: { availableDiskSpace }, fileFlush }, paths, externalFiles);
+    return { paths, externalFiles, files, flushedContents };
 }
 
 function failNextWrite(message) {
@@ -62,6 +66,16 @@ test.each([
     await files.writeFile('temporary/model/weights', 'abc');
     await files.movePath(sourcePath, destinationPath);
     expect(await files.listFiles('')).toMatchObject([{ path: 'models/tiny/weights' }]);
+});
+
+test.each([
+    ['file', 'temporary/model/weights'],
+    ['directory', 'temporary'],
+])('flushes the content of a %s before moving it', async (_kind, sourcePath) => {
+    const { files, flushedContents } = createStorage();
+    await files.writeFile('temporary/model/weights', 'abc');
+    await files.movePath(sourcePath, 'destination');
+    expect(flushedContents).toEqual(['abc']);
 });
 
 test('rejects a move to an existing directory', async () => {

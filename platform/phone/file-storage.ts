@@ -4,6 +4,7 @@ import type * as LegacyFileSystem from 'expo-file-system/legacy';
 import { StorageFullError, type ExternalFile, type FileInfo, type FileStorage } from '../file-storage';
 import { getBaseName, type DocumentPaths } from './document-paths';
 import type { ExternalFiles } from './external-files';
+import type { FileFlushModule } from './native-modules';
 
 /** Matches errno 28 on Android and NSFileWriteOutOfSpaceError on iOS. */
 const DISK_FULL_MESSAGE = /ENOSPC|No space left|Code=640/;
@@ -12,7 +13,7 @@ const DISK_FULL_THRESHOLD_BYTES = 16 * 1024 * 1024;
 
 type FileLibraries = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'> &
     Pick<typeof LegacyFileSystem, 'getFreeDiskStorageAsync' | 'getInfoAsync'> &
-    Pick<typeof ReactNativeFs, 'hash'>;
+    Pick<typeof ReactNativeFs, 'hash'> & { fileFlush: FileFlushModule };
 
 function describeFile(file: ExpoFileSystem.File, path: string): FileInfo {
     const { size, modificationTime } = file.info();
@@ -74,8 +75,11 @@ export class PhoneFileStorage implements FileStorage {
     }
 
     movePath(sourcePath: string, destinationPath: string): Promise<void> {
-        return this.runWrite(destinationPath, () => {
+        return this.runWrite(destinationPath, async () => {
             const sourceDirectory = this.getDirectory(sourcePath);
+            // After a power loss, a rename can be durable while unflushed content is not.
+            const filePaths = sourceDirectory.exists ? this.listDescendants(sourcePath).map(file => file.path) : [sourcePath];
+            for (const path of filePaths) await this.libraries.fileFlush.flushFile(this.paths.getAbsolutePath(path));
             // The library would move the source into an existing destination directory.
             if (this.findEntry(destinationPath)) throw new Error(`destinationPath ${destinationPath} already exists`);
             if (sourceDirectory.exists) sourceDirectory.moveSync(this.getDirectory(destinationPath));

@@ -11,6 +11,11 @@ export interface AppSwitcherModule {
     setImageHidden(isHidden: boolean): Promise<void>;
 }
 
+export interface FileFlushModule {
+    /** Resolves once the content of the file would survive a power loss. */
+    flushFile(absolutePath: string): Promise<void>;
+}
+
 /** Android only. Each uri is a content:// URI. */
 export interface ContentFilesModule {
     describeFile(uri: string): Promise<ExternalFile>;
