@@ -7,6 +7,7 @@ import {
     listCaptureFiles,
     recordAudio,
     restartAndRecover,
+    waitForCaptureCleanup,
     waitForStatus,
 } from '~/dev/testing/capture-fixtures';
 import { waitUntil } from '~/dev/testing/wait-until';
@@ -30,6 +31,17 @@ describe('full disk during capture', () => {
         await waitForStatus(app, 'failed');
 
         expect(getCaptureState(app)).toMatchObject({ recordingId, problem: 'storage-full' });
+    });
+
+    test('keeps the audio that was written before', async () => {
+        const app = await createCaptureApp();
+        await recordAudio(app, 2000);
+
+        app.platform.files.isDiskFull = true;
+        app.platform.clock.advance(500);
+        await waitForStatus(app, 'failed');
+
+        expect(await restartAndRecover(app)).toMatchObject([{ recState: 'saved', durationMs: expect.closeTo(2000, -2) }]);
     });
 
     test('keeps a bookmark whose manifest write failed', async () => {
@@ -99,7 +111,7 @@ describe('full disk during the merge', () => {
 
         await app.restart({ configure: platform => (platform.files.isDiskFull = true) });
 
-        expect(await waitUntil(() => getNoticeMessages(app)[0])).toMatch(/not in your library yet/);
+        expect(await waitUntil(() => getNoticeMessages(app)[0])).toBe(app.i18n.t('captureProblem.unsavedNotice'));
     });
 
     test('does not block another capture', async () => {
@@ -109,6 +121,26 @@ describe('full disk during the merge', () => {
         const recordingId = await recordAudio(app, 1000);
 
         expect(await app.capture.stopRecording()).toBe(recordingId);
+    });
+});
+
+describe('full disk after the merge', () => {
+    test('keeps the id, title and bookmarks when the process dies before the commit', async () => {
+        const app = await createCaptureApp();
+        const recordingId = await recordAudio(app, 2000);
+        const { title } = app.getRecording(recordingId);
+        app.capture.addBookmark();
+        app.platform.clock.advance(1000);
+        const { files } = app.platform;
+        files.beforeOperation = ({ name }) => (files.isDiskFull ||= name === 'movePath');
+
+        await app.capture.stopRecording();
+        await waitForCaptureCleanup(app);
+
+        expect(await restartAndRecover(app)).toMatchObject([
+            { id: recordingId, title, recState: 'saved', durationMs: expect.closeTo(3000, -2) },
+        ]);
+        expect(getBookmarkOffsets(app, recordingId)).toEqual([2000]);
     });
 });
 
