@@ -1,4 +1,5 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit';
 import type { DesktopResult } from '~/data/tables/sync';
 import { createEntityState, libraryLoaded } from './library-loaded';
 import { findReferencingIds, recordingsRemoved } from './recordings-removed';
@@ -23,8 +24,11 @@ export const { desktopResultSaved, desktopResultUpdated } = desktopResultsSlice.
 
 export const { selectAll: selectAllDesktopResults } = adapter.getSelectors((state: RootState) => state.desktopResults);
 
+const NO_RESULTS: DesktopResult[] = [];
+
+const selectResultsByRecordingId = createSelector(selectAllDesktopResults, results => groupBy(results, result => result.recordingId));
+
 /** A recording's results: one per desktop that has sent any. */
-export const selectDesktopResults = createSelector(
-    [selectAllDesktopResults, (_state: RootState, recordingId: string) => recordingId],
-    (results, recordingId) => results.filter(result => result.recordingId === recordingId),
-);
+export function selectDesktopResults(state: RootState, recordingId: string): DesktopResult[] {
+    return selectResultsByRecordingId(state)[recordingId] ?? NO_RESULTS;
+}
