@@ -47,19 +47,25 @@ function ProgressCard(): ReactNode {
 function RejectionCard(): ReactNode {
     const { t } = useTranslation();
     const { importer } = useServices();
+    const { formatNumber } = useFormatters();
     const { height: windowHeight } = useWindowDimensions();
     const rejections = useAppSelector(state => state.imports.rejections);
     if (rejections.length === 0) return null;
     return (
         <Card className="mx-4 mb-2.5 py-1">
             <View className="flex-row items-center gap-3">
-                <Text role="heading" aria-live="polite" weight="semibold" className="flex-1">
+                <Text role="heading" aria-live="polite" weight="semibold" className="shrink">
                     {t('importStatus.rejected')}
                 </Text>
+                {rejections.length > 1 && (
+                    <Text color="text-secondary" isTabular>
+                        {formatNumber(rejections.length)}
+                    </Text>
+                )}
                 <IconButton
                     icon={X}
                     variant="plain"
-                    className="-me-3"
+                    className="-me-3 ms-auto"
                     label={t('actions.close')}
                     onPress={() => importer.dismissRejections(rejections)}
                 />

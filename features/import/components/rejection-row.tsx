@@ -36,7 +36,7 @@ export function RejectionRow({ rejection }: { rejection: ImportRejection }): Rea
     const isInRecentlyDeleted = duplicate !== undefined && duplicate.deletedAt !== null;
     return (
         <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-t border-control py-2.5">
-            <View className="min-w-44 flex-1 flex-row items-center gap-3">
+            <View className="min-w-52 flex-1 flex-row items-center gap-3">
                 {cause === 'duplicate' ? <IconTile icon={Copy} size={36} /> : <IconTile icon={CircleAlert} tone="danger" size={36} />}
                 <View accessible role="alert" className="flex-1">
                     <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
