@@ -12,7 +12,7 @@ const MODEL_ID = 'whisper-base';
 const MAX_SKIPPED_DELAY_MS = 5000;
 
 /** An app and a model host, with shortcuts for the download of one model. */
-export class ModelDownloadFixture {
+class ModelDownloadFixture {
     readonly model: CatalogModel;
     readonly paths: ModelPaths = getModelPaths(MODEL_ID);
 
