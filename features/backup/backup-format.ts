@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { recordings } from '~/data/tables/recordings';
 import { AUDIO_MIME_TYPES } from '~/utils/audio-formats';
+import { countSchema, hex32BytesSchema, nonEmptyStringSchema, timeMsSchema, uuidSchema } from '~/utils/schemas';
 
 export const FORMAT_NAME = 'keepsaid-backup';
 /** Increment when an older app would lose or misread data of a newer backup. */
@@ -11,95 +12,94 @@ export const MAX_JSON_BYTES = 64_000_000;
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
-const id = z.string().min(1);
-const count = z.int().nonnegative();
-const timeMs = z.number().nonnegative();
-const timestamp = z.number().min(0).max(MAX_TIMESTAMP);
-const speakerNames = z.record(z.string(), z.string());
-const textRange = { startIndex: count, endIndex: count };
-const timeRange = { startMs: timeMs, endMs: timeMs };
+const id = nonEmptyStringSchema;
+const timestamp = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_TIMESTAMP));
+const speakerNames = v.record(v.string(), v.string());
+const textRange = { startIndex: countSchema, endIndex: countSchema };
+const timeRange = { startMs: timeMsSchema, endMs: timeMsSchema };
 
 /** A restore finds the entry by sizeBytes and crc32, because archivers re-encode names and add parent directories. */
-const fileReferenceSchema = z.object({ name: z.string(), sizeBytes: count, crc32: count, sha256: z.hash('sha256') });
+const fileReferenceSchema = v.object({ name: v.string(), sizeBytes: countSchema, crc32: countSchema, sha256: hex32BytesSchema });
 
-const manifestItemSchema = z.object({
+const manifestItemSchema = v.object({
     details: fileReferenceSchema,
-    audio: fileReferenceSchema.extend({ extension: z.enum(Object.keys(AUDIO_MIME_TYPES)) }).nullable(),
+    audio: v.nullable(v.object({ ...fileReferenceSchema.entries, extension: v.picklist(Object.keys(AUDIO_MIME_TYPES)) })),
 });
 
 /** The fields that every version has. */
-export const manifestHeaderSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });
+export const manifestHeaderSchema = v.object({ format: v.literal(FORMAT_NAME), version: v.pipe(countSchema, v.minValue(1)) });
 
-export const manifestSchema = manifestHeaderSchema.extend({
+export const manifestSchema = v.object({
+    ...manifestHeaderSchema.entries,
     createdAt: timestamp,
-    recordings: z.array(manifestItemSchema),
-    collections: z.array(z.object({ id, name: z.string(), createdAt: timestamp })),
-    corrections: z.array(
-        z.object({
+    recordings: v.array(manifestItemSchema),
+    collections: v.array(v.object({ id, name: v.string(), createdAt: timestamp })),
+    corrections: v.array(
+        v.object({
             id,
-            originalText: z.string().min(1),
-            replacementText: z.string().min(1),
-            language: z.string(),
-            count,
+            originalText: nonEmptyStringSchema,
+            replacementText: nonEmptyStringSchema,
+            language: v.string(),
+            count: countSchema,
             updatedAt: timestamp,
         }),
     ),
 });
 
 /** Omits the paths and sync state, which belong to one phone. */
-const recordingSchema = z.object({
+const recordingSchema = v.object({
     // The id becomes a file name.
-    id: z.guid(),
-    title: z.string(),
+    id: uuidSchema,
+    title: v.string(),
     createdAt: timestamp,
-    durationMs: timeMs,
-    source: z.enum(recordings.source.enumValues),
-    language: z.string().min(1),
-    transcriptState: z.enum(['none', 'queued', 'done']),
-    transcriptProgress: z.number().min(0).max(100),
-    engine: z.enum(['system', 'model']),
-    modelId: z.string().nullable(),
-    localAudioRemoved: z.boolean(),
-    isLocalOnly: z.boolean(),
-    note: z.string(),
+    durationMs: timeMsSchema,
+    source: v.picklist(recordings.source.enumValues),
+    language: nonEmptyStringSchema,
+    transcriptState: v.picklist(['none', 'queued', 'done']),
+    transcriptProgress: v.pipe(v.number(), v.minValue(0), v.maxValue(100)),
+    engine: v.picklist(['system', 'model']),
+    modelId: v.nullable(v.string()),
+    localAudioRemoved: v.boolean(),
+    isLocalOnly: v.boolean(),
+    note: v.string(),
     speakerNames,
-    interruptions: z.array(z.object({ offsetMs: timeMs, cause: z.enum(['call', 'crash', 'error']) })),
-    playbackPositionMs: timeMs,
-    isFavorite: z.boolean(),
-    collectionId: id.nullable(),
+    interruptions: v.array(v.object({ offsetMs: timeMsSchema, cause: v.picklist(['call', 'crash', 'error']) })),
+    playbackPositionMs: timeMsSchema,
+    isFavorite: v.boolean(),
+    collectionId: v.nullable(id),
 });
 
-const segmentSchema = z.object({
+const segmentSchema = v.object({
     id,
     ...timeRange,
-    speakerKey: z.string().min(1),
-    text: z.string(),
-    edited: z.boolean(),
-    words: z.array(z.object({ ...textRange, ...timeRange })),
-    replacements: z.array(z.object({ ...textRange, originalText: z.string() })),
+    speakerKey: nonEmptyStringSchema,
+    text: v.string(),
+    edited: v.boolean(),
+    words: v.array(v.object({ ...textRange, ...timeRange })),
+    replacements: v.array(v.object({ ...textRange, originalText: v.string() })),
 });
 
-const desktopResultSchema = z.object({
+const desktopResultSchema = v.object({
     id,
-    summary: z.string(),
-    actionItems: z.array(z.string()),
-    completedActionItems: z.array(z.string()),
+    summary: v.string(),
+    actionItems: v.array(v.string()),
+    completedActionItems: v.array(v.string()),
     speakers: speakerNames,
-    speakerTurns: z.array(z.object({ ...timeRange, speakerKey: z.string().min(1) })),
-    deviceName: z.string(),
-    revision: count,
+    speakerTurns: v.array(v.object({ ...timeRange, speakerKey: nonEmptyStringSchema })),
+    deviceName: v.string(),
+    revision: countSchema,
     receivedAt: timestamp,
 });
 
 /** Everything about one recording except its audio. */
-export const detailsSchema = z.object({
+export const detailsSchema = v.object({
     recording: recordingSchema,
-    segments: z.array(segmentSchema),
-    bookmarks: z.array(z.object({ id, offsetMs: timeMs, comment: z.string(), createdAt: timestamp })),
-    desktopResults: z.array(desktopResultSchema),
+    segments: v.array(segmentSchema),
+    bookmarks: v.array(v.object({ id, offsetMs: timeMsSchema, comment: v.string(), createdAt: timestamp })),
+    desktopResults: v.array(desktopResultSchema),
 });
 
-export type FileReference = z.infer<typeof fileReferenceSchema>;
-export type ManifestItem = z.infer<typeof manifestItemSchema>;
-export type Manifest = z.infer<typeof manifestSchema>;
-export type RecordingDetails = z.infer<typeof detailsSchema>;
+export type FileReference = v.InferOutput<typeof fileReferenceSchema>;
+export type ManifestItem = v.InferOutput<typeof manifestItemSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
+export type RecordingDetails = v.InferOutput<typeof detailsSchema>;

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
-import type { z } from 'zod';
+import * as v from 'valibot';
 import type { Platform } from '~/platform/platform';
 import type { ReportProgress } from '~/utils/cancellable-task';
 import { computeCrc32 } from '~/utils/zip/crc32';
@@ -33,9 +33,9 @@ function getContentKey({ sizeBytes, crc32 }: ZipEntry | FileReference): string {
     return `${sizeBytes}:${crc32}`;
 }
 
-function parseJson<Value>(bytes: Uint8Array, schema: z.ZodType<Value>): Value {
+function parseJson<Value>(bytes: Uint8Array, schema: v.GenericSchema<unknown, Value>): Value {
     try {
-        return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+        return v.parse(schema, JSON.parse(new TextDecoder().decode(bytes)));
     } catch (cause) {
         throw new InvalidBackupError('damaged', 'A JSON file does not match its schema', { cause });
     }

@@ -57,7 +57,7 @@ export function selectSelectionContent(state: RootState, recordings: Recording[]
 
 /** Parsing drops the fields that are not archived, and fails now for anything that a restore would refuse. */
 function buildDetails(state: RootState, recording: Recording, segments: Segment[]): RecordingDetails {
-    return detailsSchema.parse({
+    return v.parse(detailsSchema, {
         recording: { ...recording, transcriptState: ARCHIVED_TRANSCRIPT_STATES[recording.transcriptState] },
         segments,
         bookmarks: selectBookmarks(state, recording.id),
@@ -90,7 +90,7 @@ class BackupWriter {
         const header = { format: FORMAT_NAME, version: FORMAT_VERSION, createdAt: clock.getEpochMs() };
         await this.zip.addBytes(
             MANIFEST_NAME,
-            encodeJson(manifestSchema.parse({ ...header, recordings: items, collections, corrections })),
+            encodeJson(v.parse(manifestSchema, { ...header, recordings: items, collections, corrections })),
         );
     }
 

@@ -1,25 +1,25 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { CAPTURE_DIRECTORY } from '~/data/paths';
 import type { FileStorage } from '~/platform/file-storage';
 
-const manifestEntrySchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('start'), createdAt: z.number(), language: z.string() }),
-    z.object({ type: z.literal('part'), path: z.string() }),
+const manifestEntrySchema = v.variant('type', [
+    v.object({ type: v.literal('start'), createdAt: v.number(), language: v.string() }),
+    v.object({ type: v.literal('part'), path: v.string() }),
     // Each part adds encoder padding, so an offset from the start of the recording is known only after its frames are counted.
-    z.object({ type: z.literal('bookmark'), id: z.string(), partPath: z.string(), partOffsetMs: z.number(), createdAt: z.number() }),
-    z.object({ type: z.literal('interruption'), partPath: z.string(), cause: z.enum(['call', 'crash', 'error']) }),
-    z.object({ type: z.literal('stop') }),
+    v.object({ type: v.literal('bookmark'), id: v.string(), partPath: v.string(), partOffsetMs: v.number(), createdAt: v.number() }),
+    v.object({ type: v.literal('interruption'), partPath: v.string(), cause: v.picklist(['call', 'crash', 'error']) }),
+    v.object({ type: v.literal('stop') }),
 ]);
 
-export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
+export type ManifestEntry = v.InferOutput<typeof manifestEntrySchema>;
 
 type EntryOfType<Type extends ManifestEntry['type']> = Extract<ManifestEntry, { type: Type }>;
 
 /** Skips a line that a crash or a full disk truncated. */
 function parseEntries(text: string): ManifestEntry[] {
     return text.split('\n').flatMap(line => {
-        const [, entry] = attempt(() => manifestEntrySchema.parse(JSON.parse(line)));
+        const [, entry] = attempt(() => v.parse(manifestEntrySchema, JSON.parse(line)));
         return entry ?? [];
     });
 }

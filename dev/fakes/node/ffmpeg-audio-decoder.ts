@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { execFile, spawn } from 'node:child_process';
 import { promisify } from 'node:util';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { AudioDecodeError, DECODED_SAMPLE_RATE, type AudioDecoder, type DecodeRequest } from '~/platform/audio-decoder';
 import { deliverBlocks, requireAudioFile } from './decoded-blocks';
 import type { NodeFileStorage } from './node-file-storage';
@@ -12,13 +12,13 @@ const INPUT_ARGUMENTS = ['-v', 'error', '-format_whitelist', 'aac,aiff,amr,caf,f
 const PROBE_ARGUMENTS = ['-select_streams', 'a:0', '-show_entries', 'stream=duration:format=duration', '-of', 'json'];
 const OUTPUT_ARGUMENTS = ['-map', '0:a:0', '-ac', '1', '-rematrix_maxval', '1', '-ar', String(DECODED_SAMPLE_RATE), '-f', 'f32le', '-'];
 
-const durationSchema = z.object({ duration: z.coerce.number().optional() });
-const probeSchema = z.object({ streams: z.array(durationSchema), format: durationSchema });
+const durationSchema = v.object({ duration: v.optional(v.pipe(v.string(), v.toNumber())) });
+const probeSchema = v.object({ streams: v.array(durationSchema), format: durationSchema });
 
-async function probeFile(absolutePath: string): Promise<z.infer<typeof probeSchema>> {
+async function probeFile(absolutePath: string): Promise<v.InferOutput<typeof probeSchema>> {
     try {
         const { stdout } = await promisify(execFile)('ffprobe', [...INPUT_ARGUMENTS, ...PROBE_ARGUMENTS, absolutePath]);
-        return probeSchema.parse(JSON.parse(stdout));
+        return v.parse(probeSchema, JSON.parse(stdout));
     } catch (error) {
         if ((error as NodeJS.ErrnoException).code === 'ENOENT') throw new Error('ffprobe is not on PATH. Install ffmpeg.');
         throw new AudioDecodeError('unsupported-format', String(error));
@@ -70,7 +70,7 @@ export class FfmpegAudioDecoder implements AudioDecoder {
         await this.lifetime.runNativeCall(() => deliverBlocks(chunks, request.startMs, request));
     }
 
-    private async probeAudioFile(path: string): Promise<z.infer<typeof probeSchema>> {
+    private async probeAudioFile(path: string): Promise<v.InferOutput<typeof probeSchema>> {
         await requireAudioFile(this.files, path);
         const probe = await probeFile(this.files.getAbsolutePath(path));
         if (probe.streams.length === 0) throw new AudioDecodeError('no-audio-track', `The file at path ${path} has no audio track`);
