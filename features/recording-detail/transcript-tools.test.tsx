@@ -79,11 +79,14 @@ describe('corrections', () => {
         expect(await screen.findByText('Jon')).not.toHaveStyle({ textDecorationLine: 'underline' });
     });
 
-    test('records the recognized text when an automatic replacement is corrected', async () => {
+    test.each([
+        ['John', ['Jon', 'John']],
+        ['Jon', ['Joan', 'Jon']],
+    ])('records a change of an automatic replacement to %s as %j', async (text, expectedCorrection) => {
         const { app } = await openRecording(AUTOMATICALLY_CORRECTED);
         longPressWord(0, 'Joan');
-        await saveText('Replace with', 'John');
-        expect(getVocabulary(app)).toEqual([['Jon', 'John']]);
+        await saveText('Replace with', text);
+        expect(getVocabulary(app)).toEqual([expectedCorrection]);
     });
 });
 

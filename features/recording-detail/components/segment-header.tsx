@@ -31,7 +31,7 @@ export const SegmentHeader = memo(function SegmentHeader(props: SegmentHeaderPro
             <Pressable
                 role="button"
                 accessibilityHint={t('speakers.assign')}
-                className="min-w-11 shrink flex-row items-center gap-2 pe-2 ps-3 active:opacity-60"
+                className="min-w-11 shrink flex-row items-center gap-2 py-3 pe-2 ps-3 active:opacity-60"
                 onPress={() => onOpenSheet({ kind: 'assign-speaker', segment })}>
                 <SpeakerDot speakerKey={segment.speakerKey} />
                 <Text variant="caption" weight="semibold" color={getSpeakerColor(segment.speakerKey)} numberOfLines={1} className="shrink">

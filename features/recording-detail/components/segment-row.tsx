@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import type { Direction } from '~/components/ui/direction-view';
+import { Pressable } from 'react-native';
+import { DirectionView, type Direction } from '~/components/ui/direction-view';
 import type { Token } from '~/features/corrections/tokens';
 import { useServices } from '~/features/services-context';
 import { useObservableSelector } from '~/hooks/use-observable';
@@ -54,7 +54,8 @@ export const SegmentRow = memo(function SegmentRow({
     }
 
     return (
-        <View
+        <DirectionView
+            direction={direction}
             testID={isActive ? 'active-segment' : 'segment'}
             className={clsx('mx-2 rounded-2xl', isActive ? 'bg-surface' : 'bg-background')}>
             <SegmentHeader {...headerProps} isActive={isActive} />
@@ -78,6 +79,6 @@ export const SegmentRow = memo(function SegmentRow({
                     onTouchToken={token => (touchedTokenRef.current = token)}
                 />
             </Pressable>
-        </View>
+        </DirectionView>
     );
 });

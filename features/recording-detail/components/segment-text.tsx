@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { Text as NativeText, type GestureResponderHandlers, type TextStyle } from 'react-native';
-import { DirectionView, type Direction } from '~/components/ui/direction-view';
+import type { Direction } from '~/components/ui/direction-view';
 import type { Segment } from '~/data/tables/segments';
 import type { Token } from '~/features/corrections/tokens';
 import { useThemeColors, type ThemeColors } from '~/theme/colors';
@@ -49,19 +49,17 @@ export function SegmentText({ segment, direction, query, onTouchToken, ...highli
         textDecorationColor: colors.info,
     };
     return (
-        <DirectionView direction={direction}>
-            <NativeText
-                style={[TEXT_VARIANTS.transcript, { color: colors.text, writingDirection: direction }]}
-                {...observeTouchStart(() => onTouchToken(undefined))}>
-                {spans.map(span => (
-                    <NativeText
-                        key={span.startIndex}
-                        style={[getSpanStyle(span, highlights, colors), span.isReplacement && replacementStyle]}
-                        {...observeTouchStart(() => onTouchToken(span.token))}>
-                        {segment.text.slice(span.startIndex, span.endIndex)}
-                    </NativeText>
-                ))}
-            </NativeText>
-        </DirectionView>
+        <NativeText
+            style={[TEXT_VARIANTS.transcript, { color: colors.text, writingDirection: direction }]}
+            {...observeTouchStart(() => onTouchToken(undefined))}>
+            {spans.map(span => (
+                <NativeText
+                    key={span.startIndex}
+                    style={[getSpanStyle(span, highlights, colors), span.isReplacement && replacementStyle]}
+                    {...observeTouchStart(() => onTouchToken(span.token))}>
+                    {segment.text.slice(span.startIndex, span.endIndex)}
+                </NativeText>
+            ))}
+        </NativeText>
     );
 }

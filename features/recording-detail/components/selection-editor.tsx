@@ -41,7 +41,7 @@ export function SelectionEditor({ text, language, initialSelection, selection, o
                     text={context.text}
                     ranges={[context.selection]}
                     color="text-secondary"
-                    className="flex-1"
+                    className="flex-1 py-1.5"
                     style={{ writingDirection: direction }}
                 />
                 <IconButton

@@ -29,6 +29,18 @@ test('replaceAllOccurrences inserts newText literally and only once', () => {
     expect(replaceAllOccurrences(segments, first, JON_RANGE, '$& Jon')[0].text).toBe('$& Jon met $& Jon');
 });
 
+test('replaceAllOccurrences skips an occurrence that is already part of newText', () => {
+    const fullName = createTimedSegment('Jon Smith left', { startMs: 5000 });
+    expect(getTexts(replaceAllOccurrences([first, fullName], first, JON_RANGE, 'Jon Smith'))).toEqual([
+        'Jon Smith met Jon Smith',
+        'Jon Smith left',
+    ]);
+});
+
+test('replaceAllOccurrences applies a change of case', () => {
+    expect(replaceAllOccurrences(segments, first, JON_RANGE, 'JON')[0].text).toBe('JON met JON');
+});
+
 test('setSegmentText keeps text that a job appended after the snapshot', () => {
     const extendedSegment = createTimedSegment('Jon met jon on Friday');
     expect(getTexts(setSegmentText([extendedSegment], first, 'Joan met Jim'))).toEqual(['Joan met Jim on Friday']);

@@ -37,15 +37,25 @@ export function replaceSelection(segments: Segment[], snapshot: Segment, selecti
     return replaceSegment(segments, snapshot, segment => replaceRanges(segment, [selection], newText));
 }
 
-/** Returns the ranges of segment that equal the selected text. The selection itself counts even when it is not a whole word. */
-export function findSelectionOccurrences(segment: Segment, snapshot: Segment, selection: TextRange): TextRange[] {
-    const occurrences = findOccurrences(segment.text, snapshot.text.slice(selection.startIndex, selection.endIndex));
+function isStrictlyInside(inner: TextRange, outer: TextRange): boolean {
+    const isInside = inner.startIndex >= outer.startIndex && inner.endIndex <= outer.endIndex;
+    return isInside && inner.endIndex - inner.startIndex < outer.endIndex - outer.startIndex;
+}
+
+/**
+ * Returns the ranges of segment that equal the selected text, except those that are already part of newText, like Jon in Jon Smith.
+ * The selection itself always counts.
+ */
+export function findSelectionOccurrences(segment: Segment, snapshot: Segment, selection: TextRange, newText: string): TextRange[] {
+    const occurrences = findOccurrences(segment.text, snapshot.text.slice(selection.startIndex, selection.endIndex)).filter(
+        range => !findOccurrences(segment.text, newText).some(newTextRange => isStrictlyInside(range, newTextRange)),
+    );
     return segment.id === snapshot.id ? [selection, ...occurrences.filter(range => !hasOverlap(range, selection))] : occurrences;
 }
 
 export function replaceAllOccurrences(segments: Segment[], snapshot: Segment, selection: TextRange, newText: string): Segment[] {
     const currentSegment = getCurrentSegment(segments, snapshot);
-    return segments.map(segment => replaceRanges(segment, findSelectionOccurrences(segment, currentSegment, selection), newText));
+    return segments.map(segment => replaceRanges(segment, findSelectionOccurrences(segment, currentSegment, selection, newText), newText));
 }
 
 export function setSegmentText(segments: Segment[], snapshot: Segment, text: string): Segment[] {

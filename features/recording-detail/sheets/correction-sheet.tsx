@@ -9,6 +9,7 @@ import { SwitchRow } from '~/components/ui/list-row';
 import { Sheet } from '~/components/ui/sheet';
 import { TextField } from '~/components/ui/text-field';
 import { recordCorrection } from '~/features/corrections/record-correction';
+import { findOccurrences } from '~/features/corrections/word-ranges';
 import { useFormatters } from '~/features/interface-language/use-formatters';
 import { useServices } from '~/features/services-context';
 import type { TextRange } from '~/utils/text-range';
@@ -37,16 +38,19 @@ export function CorrectionSheet({ recording, segments, segment, initialSelection
     const replacement = segment.replacements.find(
         range => range.startIndex === selection.startIndex && range.endIndex === selection.endIndex,
     );
-    // Corrections do not chain, so the vocabulary needs the recognizer's text rather than its automatic replacement.
-    const originalText = replacement?.originalText ?? selectedText;
+    const recognizedText = replacement?.originalText ?? selectedText;
     const replacementText = fieldText.trim();
+    // Corrections do not chain, so the vocabulary needs recognizedText. Typing that text back records the opposite correction instead.
+    const originalText = replacementText === recognizedText ? selectedText : recognizedText;
     const hasChanged = replacementText !== '' && replacementText !== selectedText;
     const isStale = !findCurrentSegment(segments, segment);
     const canSave = hasChanged && !isStale;
-    const occurrenceCount = useMemo(
-        () => sumBy(segments, other => findSelectionOccurrences(other, segment, selection).length),
-        [segments, segment, selection],
+    // Memoized, so that a keystroke does not scan the whole transcript.
+    const matchingSegments = useMemo(
+        () => segments.filter(other => other.id === segment.id || findOccurrences(other.text, selectedText).length > 0),
+        [segments, segment.id, selectedText],
     );
+    const occurrenceCount = sumBy(matchingSegments, other => findSelectionOccurrences(other, segment, selection, replacementText).length);
 
     /** The field follows the selection unless the user has typed in it. */
     function changeSelection(newSelection: TextRange): void {
@@ -66,7 +70,7 @@ export function CorrectionSheet({ recording, segments, segment, initialSelection
 
     function revertReplacement(): void {
         onClose();
-        editTranscript(current => replaceSelection(current, segment, selection, originalText));
+        editTranscript(current => replaceSelection(current, segment, selection, recognizedText));
     }
 
     const listenButton = (
@@ -93,7 +97,7 @@ export function CorrectionSheet({ recording, segments, segment, initialSelection
                 <Banner
                     icon={WandSparkles}
                     tone="info"
-                    message={t('wordCorrection.automatic', { original: originalText })}
+                    message={t('wordCorrection.automatic', { original: recognizedText })}
                     action={{ label: t('wordCorrection.revert'), onPress: revertReplacement }}
                 />
             )}
