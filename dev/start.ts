@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as v from 'valibot';
+import { nonEmptyStringSchema } from '~/utils/schemas';
 import { isPocketSphinxInstalled } from './fakes/node/pocketsphinx-recognizer';
 import { startDevServer, type DevServer } from './server/dev-server';
 import { startMetro } from './server/expo-cli';
@@ -11,22 +12,25 @@ const USAGE = 'Usage: npm run dev -- [--port N] [--data-directory D] [--recogniz
 /** Slow enough for the progress of a model download to be visible. */
 const DOWNLOAD_BYTES_PER_SECOND = 150_000;
 
-const optionsSchema = z.object({
-    port: z.coerce.number().int().min(0).max(65_535).default(8090),
-    'data-directory': z.string().min(1).default(join(__dirname, '../.dev-data')),
-    recognizer: z
-        .enum(['pocketsphinx', 'scripted'])
-        .refine(kind => kind === 'scripted' || isPocketSphinxInstalled(), 'PocketSphinx is not installed')
-        .default(() => (isPocketSphinxInstalled() ? 'pocketsphinx' : 'scripted')),
+const optionsSchema = v.object({
+    port: v.optional(v.pipe(v.string(), v.digits(), v.toNumber(), v.maxValue(65_535)), '8090'),
+    'data-directory': v.optional(nonEmptyStringSchema, join(__dirname, '../.dev-data')),
+    recognizer: v.optional(
+        v.pipe(
+            v.picklist(['pocketsphinx', 'scripted']),
+            v.check(kind => kind === 'scripted' || isPocketSphinxInstalled(), 'PocketSphinx is not installed'),
+        ),
+        () => (isPocketSphinxInstalled() ? 'pocketsphinx' : 'scripted'),
+    ),
 });
 
-function parseOptions(): z.infer<typeof optionsSchema> {
+function parseOptions(): v.InferOutput<typeof optionsSchema> {
     const { values } = parseArgs({
         options: { port: { type: 'string' }, 'data-directory': { type: 'string' }, recognizer: { type: 'string' } },
     });
-    const { data, error } = optionsSchema.safeParse(values);
-    if (error) throw new Error(z.prettifyError(error));
-    return data;
+    const result = v.safeParse(optionsSchema, values);
+    if (!result.success) throw new Error(v.summarize(result.issues));
+    return result.output;
 }
 
 function stopOnSignal(server: DevServer): void {

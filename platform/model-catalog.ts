@@ -16,7 +16,7 @@ const catalogModelSchema = v.object({
     modelType: v.picklist(['moonshine_v2', 'nemo_transducer', 'whisper', 'omnilingual']),
     languageCodeOverrides: v.record(v.string(), v.string()),
     hasTokenTimestamps: v.boolean(),
-    maxChunkSeconds: v.number().positive(),
+    maxChunkSeconds: countSchema,
     license: v.string(),
     maker: v.string(),
     errorPercentByLanguage: v.record(v.string(), v.number()),
@@ -27,4 +27,4 @@ const catalogModelSchema = v.object({
     ),
 });
 
-export const bundledModelCatalog: CatalogModel[] = v.array(catalogModelSchema).parse(catalogEntries);
+export const bundledModelCatalog: CatalogModel[] = v.parse(v.array(catalogModelSchema), catalogEntries);

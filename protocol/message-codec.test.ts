@@ -45,9 +45,9 @@ it('throws only ProtocolError for arbitrary bytes', () => {
 });
 
 it('throws only ProtocolError for arbitrary values in the fields of each message type', () => {
-    const headers = headerSchema.options.map(({ shape }) => {
-        const fields = Object.fromEntries(Object.keys(shape).map(name => [name, fc.jsonValue()]));
-        return fc.record({ ...fields, type: fc.constant(shape.type.value) });
+    const headers = headerSchema.options.map(({ entries }) => {
+        const fields = Object.fromEntries(Object.keys(entries).map(name => [name, fc.jsonValue()]));
+        return fc.record({ ...fields, type: fc.constant(entries.type.literal) });
     });
     fc.assert(
         fc.property(fc.oneof(...headers), header => isDecodedOrRejected(encodeMessage(header))),

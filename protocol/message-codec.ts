@@ -1,4 +1,5 @@
 import { bytesToUtf8, createView, utf8ToBytes } from '@noble/ciphers/utils.js';
+import * as v from 'valibot';
 import { concatBytes } from '~/utils/bytes';
 import { EMPTY_BYTES } from './cipher-state';
 import { ProtocolError } from './errors';
@@ -15,7 +16,7 @@ export function encodeMessage(header: MessageHeader, body = EMPTY_BYTES): Uint8A
 
 function parseHeader(headerBytes: Uint8Array): MessageHeader {
     try {
-        return headerSchema.parse(JSON.parse(bytesToUtf8(headerBytes)));
+        return v.parse(headerSchema, JSON.parse(bytesToUtf8(headerBytes)));
     } catch (cause) {
         throw new ProtocolError('Message header does not match the schema', { cause });
     }

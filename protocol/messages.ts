@@ -1,92 +1,87 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+import { countSchema, hex32BytesSchema, nonEmptyStringSchema, timeMsSchema, uuidSchema } from '~/utils/schemas';
 import { sanitizeDeviceName } from './device-name';
 import { ProtocolError } from './errors';
 
-const count = z.int().nonnegative();
-const timeMs = z.number().nonnegative();
-const name = z.string().transform(sanitizeDeviceName);
-const recordingId = z.guid();
-const hex32Bytes = z
-    .string()
-    .toLowerCase()
-    .regex(/^[0-9a-f]{64}$/);
+const name = v.pipe(v.string(), v.transform(sanitizeDeviceName));
+const recordingId = uuidSchema;
 
-const segmentSchema = z.object({
-    id: z.string().optional(),
-    index: count.optional(),
-    startMs: timeMs,
-    endMs: timeMs,
+const segmentSchema = v.object({
+    id: v.optional(v.string()),
+    index: v.optional(countSchema),
+    startMs: timeMsSchema,
+    endMs: timeMsSchema,
     /** Null until the speaker has a name. */
-    speaker: z.string().nullish(),
-    speakerKey: z.string().optional(),
-    text: z.string(),
-    edited: z.boolean().optional(),
+    speaker: v.nullish(v.string()),
+    speakerKey: v.optional(v.string()),
+    text: v.string(),
+    edited: v.optional(v.boolean()),
 });
 
-const bookmarkSchema = z.looseObject({ offsetMs: timeMs, comment: z.string().optional() });
+const bookmarkSchema = v.looseObject({ offsetMs: timeMsSchema, comment: v.optional(v.string()) });
 
-const metadataSchema = z.object({
-    title: z.string(),
+const metadataSchema = v.object({
+    title: v.string(),
     /** The phone sends epoch milliseconds. */
-    createdAt: z.union([z.number(), z.iso.datetime({ offset: true })]),
-    durationMs: timeMs,
-    language: z.string(),
-    segments: z.array(segmentSchema),
-    bookmarks: z.array(bookmarkSchema),
+    createdAt: v.union([v.number(), v.pipe(v.string(), v.isoTimestamp())]),
+    durationMs: timeMsSchema,
+    language: v.string(),
+    segments: v.array(segmentSchema),
+    bookmarks: v.array(bookmarkSchema),
 });
 
-const speakerTurnSchema = z.object({ startMs: timeMs, endMs: timeMs, speakerKey: z.string().min(1) });
+const speakerTurnSchema = v.object({ startMs: timeMsSchema, endMs: timeMsSchema, speakerKey: nonEmptyStringSchema });
 
-const resultContentSchema = z.object({
-    summary: z.string(),
-    actionItems: z.array(z.string()),
-    speakers: z.record(z.string(), z.string()),
-    speakerTurns: z.array(speakerTurnSchema).optional(),
+const resultContentSchema = v.object({
+    summary: v.string(),
+    actionItems: v.array(v.string()),
+    speakers: v.record(v.string(), v.string()),
+    speakerTurns: v.optional(v.array(speakerTurnSchema)),
 });
 
 /** Unknown fields are dropped. */
-export const headerSchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('ping') }),
-    z.object({ type: z.literal('pair_commit'), name, commitment: hex32Bytes }),
-    z.object({ type: z.literal('pair_nonce'), name, desktopNonce: hex32Bytes }),
-    z.object({ type: z.literal('pair_reveal'), phoneNonce: hex32Bytes }),
-    z.object({ type: z.literal('pair_confirm') }),
-    z.object({ type: z.literal('pair_decline') }),
-    z.object({ type: z.literal('hello'), name, features: z.array(z.string()) }),
-    z.object({ type: z.literal('not_paired') }),
-    z.object({
-        type: z.literal('offer'),
+export const headerSchema = v.variant('type', [
+    v.object({ type: v.literal('ping') }),
+    v.object({ type: v.literal('pair_commit'), name, commitment: hex32BytesSchema }),
+    v.object({ type: v.literal('pair_nonce'), name, desktopNonce: hex32BytesSchema }),
+    v.object({ type: v.literal('pair_reveal'), phoneNonce: hex32BytesSchema }),
+    v.object({ type: v.literal('pair_confirm') }),
+    v.object({ type: v.literal('pair_decline') }),
+    v.object({ type: v.literal('hello'), name, features: v.array(v.string()) }),
+    v.object({ type: v.literal('not_paired') }),
+    v.object({
+        type: v.literal('offer'),
         recordingId,
-        totalBytes: count,
-        sha256: hex32Bytes,
-        format: z.string(),
-        revision: count,
+        totalBytes: countSchema,
+        sha256: hex32BytesSchema,
+        format: v.string(),
+        revision: countSchema,
         metadata: metadataSchema,
     }),
-    z.object({ type: z.literal('accept'), recordingId, offset: count }),
-    z.object({ type: z.literal('chunk'), recordingId, offset: count }),
-    z.object({ type: z.literal('ack'), recordingId, offset: count }),
-    z.object({ type: z.literal('complete'), recordingId, sha256: hex32Bytes }),
-    z.object({ type: z.literal('update'), recordingId, revision: count, metadata: metadataSchema }),
-    z.object({ type: z.literal('update_ack'), recordingId, revision: count }),
+    v.object({ type: v.literal('accept'), recordingId, offset: countSchema }),
+    v.object({ type: v.literal('chunk'), recordingId, offset: countSchema }),
+    v.object({ type: v.literal('ack'), recordingId, offset: countSchema }),
+    v.object({ type: v.literal('complete'), recordingId, sha256: hex32BytesSchema }),
+    v.object({ type: v.literal('update'), recordingId, revision: countSchema, metadata: metadataSchema }),
+    v.object({ type: v.literal('update_ack'), recordingId, revision: countSchema }),
     // A result with any unknown recordingId is discarded, so its format is no reason to close the connection.
-    z.object({ type: z.literal('result'), recordingId: z.string(), revision: count, ...resultContentSchema.shape }),
-    z.object({ type: z.literal('result_ack'), recordingId: z.string(), revision: count }),
-    z.object({ type: z.literal('verify'), recordingId }),
-    z.object({ type: z.literal('verify_result'), recordingId, sha256: hex32Bytes.nullable() }),
-    z.object({ type: z.literal('unpair') }),
-    z.object({ type: z.literal('error'), code: z.string() }),
+    v.object({ type: v.literal('result'), recordingId: v.string(), revision: countSchema, ...resultContentSchema.entries }),
+    v.object({ type: v.literal('result_ack'), recordingId: v.string(), revision: countSchema }),
+    v.object({ type: v.literal('verify'), recordingId }),
+    v.object({ type: v.literal('verify_result'), recordingId, sha256: v.nullable(hex32BytesSchema) }),
+    v.object({ type: v.literal('unpair') }),
+    v.object({ type: v.literal('error'), code: v.string() }),
 ]);
 
-export type MessageHeader = z.infer<typeof headerSchema>;
+export type MessageHeader = v.InferOutput<typeof headerSchema>;
 export type MessageType = MessageHeader['type'];
 export type Header<Type extends MessageType> = Extract<MessageHeader, { type: Type }>;
 /** A received message. Only a chunk has a non-empty body. */
 export type Message<Type extends MessageType = MessageType> = Header<Type> & { body: Uint8Array };
 
-export type RecordingMetadata = z.infer<typeof metadataSchema>;
-export type ResultContent = z.infer<typeof resultContentSchema>;
-export type SpeakerTurn = z.infer<typeof speakerTurnSchema>;
+export type RecordingMetadata = v.InferOutput<typeof metadataSchema>;
+export type ResultContent = v.InferOutput<typeof resultContentSchema>;
+export type SpeakerTurn = v.InferOutput<typeof speakerTurnSchema>;
 
 /** Narrows message to one of expectedTypes, or throws ProtocolError. */
 export function requireMessageType<Type extends MessageType>(message: Message, ...expectedTypes: Type[]): Message<Type> {

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { ResultContent, SpeakerTurn } from '~/protocol/messages';
 
 const SPEAKER_PATTERN = /^([^\s=]+)\s*=\s*(.*)$/;
 const TURN_PATTERN = /^(\d+):(\d\d(?:\.\d+)?)\s*-\s*(\d+):(\d\d(?:\.\d+)?)\s+(\S+)$/;
 
-const formSchema = z.object({ summary: z.string(), actionItems: z.string(), speakers: z.string(), speakerTurns: z.string() });
+const formSchema = v.object({ summary: v.string(), actionItems: v.string(), speakers: v.string(), speakerTurns: v.string() });
 
 function splitLines(text: string): string[] {
     return text
@@ -33,7 +33,7 @@ function parseTurn(line: string): SpeakerTurn {
 
 /** Parses the text fields of the page's result form. Throws RangeError for a malformed line. */
 export function parseResultForm(form: unknown): ResultContent {
-    const { summary, actionItems, speakers, speakerTurns } = formSchema.parse(form);
+    const { summary, actionItems, speakers, speakerTurns } = v.parse(formSchema, form);
     const namedSpeakers = splitLines(speakers)
         .map(parseSpeaker)
         .filter(([, name]) => name !== '');

@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import { sumBy } from 'es-toolkit';
+import * as v from 'valibot';
 import type { Collection } from '~/data/tables/collections';
 import type { Correction } from '~/data/tables/corrections';
 import type { Recording } from '~/data/tables/recordings';
