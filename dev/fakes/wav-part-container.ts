@@ -1,11 +1,10 @@
 import { clamp, sumBy } from 'es-toolkit';
+import { SAMPLES_PER_MS } from '~/audio/frame-levels';
 import { createWavHeader, WAV_HEADER_BYTES } from '~/audio/wav';
-import { DECODED_SAMPLE_RATE } from '~/platform/audio-decoder';
 import type { FileStorage } from '~/platform/file-storage';
 import type { PartContainer } from '~/platform/part-container';
 
 const BYTES_PER_SAMPLE = 2;
-const SAMPLES_PER_MS = DECODED_SAMPLE_RATE / 1000;
 const BLOCK_SAMPLE_COUNT = 256 * 1024;
 
 interface WavPart {

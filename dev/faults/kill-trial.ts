@@ -1,7 +1,6 @@
-import { countBy } from 'es-toolkit';
-import { createSeededRandom } from '../samples/seeded-random';
 import type { ChildLauncher, LaunchResult } from './child-launcher';
 import { filterEvents, OPERATION_NAMES, type ChildEvent, type KillPoint, type LaunchRequest, type OperationName } from './child-protocol';
+import { chooseKillPoint } from './choose-kill-point';
 import { findViolations } from './find-violations';
 
 export interface KillReport {
@@ -18,7 +17,7 @@ interface KillPlan {
     command: LaunchRequest['command'];
     /** The events of a launch of command that was not killed. */
     referenceEvents: ChildEvent[];
-    getRandom(): number;
+    seed: number;
 }
 
 interface KilledState {
@@ -31,14 +30,6 @@ export function getOperationName(seed: number): OperationName {
     return OPERATION_NAMES[(seed - 1) % OPERATION_NAMES.length];
 }
 
-/** Chooses the label first, so that a single rename is as likely as a write that occurs a hundred times. */
-function chooseKillPoint({ referenceEvents, getRandom }: KillPlan): KillPoint {
-    const countsByLabel = countBy(filterEvents(referenceEvents, 'kill-point'), event => event.label);
-    const labels = Object.keys(countsByLabel).sort();
-    const label = labels[Math.floor(getRandom() * labels.length)];
-    return { label, occurrence: Math.ceil(getRandom() * countsByLabel[label]), completedFraction: getRandom() };
-}
-
 /** Kills the app during an operation, and again during the recovery from that kill. The seed selects the operation and both points. */
 export class KillTrialRunner {
     private readonly referenceLaunches = new Map<OperationName, Promise<LaunchResult>>();
@@ -47,13 +38,12 @@ export class KillTrialRunner {
 
     async runTrial(seed: number): Promise<KillReport[]> {
         const operation = getOperationName(seed);
-        const getRandom = createSeededRandom(seed);
         const { events: referenceEvents } = await this.getReferenceLaunch(operation);
-        const plan = { stateDirectory: this.launcher.initialStateDirectory, command: operation, referenceEvents, getRandom };
+        const plan = { stateDirectory: this.launcher.initialStateDirectory, command: operation, referenceEvents, seed };
 
         return this.runWithKilledState(plan, async ({ stateDirectory, killPoint, events }) => {
             const recovery = await this.launchOnCopy(stateDirectory, 'recover');
-            const recoveryPlan: KillPlan = { stateDirectory, command: 'recover', referenceEvents: recovery.events, getRandom };
+            const recoveryPlan: KillPlan = { stateDirectory, command: 'recover', referenceEvents: recovery.events, seed };
             const recoveryKill = await this.runWithKilledState(recoveryPlan, async state => ({
                 killPoint: state.killPoint,
                 violations: this.checkRecovery(events, await this.launcher.launchChild(state.stateDirectory, 'recover')),
@@ -77,7 +67,8 @@ export class KillTrialRunner {
 
     private runWithKilledState<Result>(plan: KillPlan, operation: (state: KilledState) => Promise<Result>): Promise<Result> {
         return this.launcher.runWithCopy(plan.stateDirectory, async stateDirectory => {
-            const killPoint = chooseKillPoint(plan);
+            const labels = filterEvents(plan.referenceEvents, 'kill-point').map(event => event.label);
+            const killPoint = chooseKillPoint(`${plan.seed}/${plan.command}`, labels);
             const { wasKilled, events } = await this.launcher.launchChild(stateDirectory, plan.command, killPoint);
             if (wasKilled) return operation({ stateDirectory, killPoint, events });
             // The number of commits and network chunks depends on timing, so a launch can end before the chosen occurrence.

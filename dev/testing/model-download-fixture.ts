@@ -47,15 +47,15 @@ class ModelDownloadFixture {
         return this.getSpeechModel();
     }
 
-    downloadModel(): Promise<SpeechModel | undefined> {
-        this.app.models.downloadModel(MODEL_ID);
+    downloadModel(language?: string): Promise<SpeechModel | undefined> {
+        this.app.models.downloadModel(MODEL_ID, language);
         return this.waitForResult();
     }
 
     /** Resolves once a partial file exists. The request stays stalled at the middle of the archive, and later requests succeed. */
-    async startStalledDownload(): Promise<void> {
+    async startStalledDownload(language?: string): Promise<void> {
         this.host.setBehavior({ fault: 'stall' });
-        this.app.models.downloadModel(MODEL_ID);
+        this.app.models.downloadModel(MODEL_ID, language);
         await waitUntil(() => this.getArchiveSize());
         this.host.setBehavior({ fault: 'none' });
     }
