@@ -10,6 +10,13 @@ interface TrieNode<Value> {
     value?: Value;
 }
 
+/** Pairs of characters that belong to one word: two katakana, or a Thai or Lao vowel letter and its consonant. */
+const WORD_INTERNAL_PAIR = /[ァ-ヺー]{2}|[เ-ไເ-ໄ]\S|\S[ะาำະາຳ]/;
+
+function isInsideWord(text: string, index: number): boolean {
+    return WORD_INTERNAL_PAIR.test(text.charAt(index - 1) + text.charAt(index));
+}
+
 /** Returns a key that is equal for two phrases exactly when they match the same text. */
 export function getPhraseKey(phrase: string): string {
     return splitIntoTokens(phrase)
@@ -38,7 +45,7 @@ export class PhraseMatcher<Value> {
         const matches: PhraseMatch<Value>[] = [];
         let matchedEndIndex = 0;
         for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex++) {
-            const match = tokens[tokenIndex].startIndex >= matchedEndIndex && this.findLongestMatch(tokens, tokenIndex);
+            const match = tokens[tokenIndex].startIndex >= matchedEndIndex && this.findLongestMatch(text, tokens, tokenIndex);
             if (!match) continue;
             matches.push(match);
             matchedEndIndex = match.endIndex;
@@ -46,14 +53,15 @@ export class PhraseMatcher<Value> {
         return matches;
     }
 
-    private findLongestMatch(tokens: Token[], firstTokenIndex: number): PhraseMatch<Value> | null {
+    private findLongestMatch(text: string, tokens: Token[], firstTokenIndex: number): PhraseMatch<Value> | null {
         const { startIndex } = tokens[firstTokenIndex];
         let match: PhraseMatch<Value> | null = null;
         let node: TrieNode<Value> | undefined = this.root;
         for (let tokenIndex = firstTokenIndex; node && tokenIndex < tokens.length; tokenIndex++) {
-            node = node.children.get(tokens[tokenIndex].key);
-            if (node?.value !== undefined) match = { startIndex, endIndex: tokens[tokenIndex].endIndex, value: node.value };
+            const { key, endIndex } = tokens[tokenIndex];
+            node = node.children.get(key);
+            if (node?.value !== undefined && !isInsideWord(text, endIndex)) match = { startIndex, endIndex, value: node.value };
         }
-        return match;
+        return match && !isInsideWord(text, startIndex) ? match : null;
     }
 }

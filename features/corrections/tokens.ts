@@ -15,6 +15,12 @@ const CHARACTER_WITH_MARKS = /.\p{M}*/gu;
 const ELIDED_PREFIX = /^(?:[cdjlmnst]|qu|un|(?:a|da|de|ne|su)ll)$/;
 /** English suffixes that leave the preceding word intact: Jon's, Jon'll. */
 const CLITIC_SUFFIX = /^(?:s|d|ll|re|ve)$/;
+/**
+ * A Korean word of at least two syllables with a particle or honorific: 민수는, 민수에게.
+ * Particles such as 가, 이 and 도 are omitted, because many nouns end in those syllables.
+ */
+const KOREAN_STEM_AND_SUFFIX =
+    /^([가-힣]{2,}?)([은는을를]|(?:에게|한테|께서|에서)[는도]?|[씨님](?:[이가은는을를의도와과]|에게|한테|께서|께)?)$/;
 
 function createToken(text: string, startIndex: number, kind: Token['kind']): Token {
     const key = text.normalize('NFC').replaceAll('İ', 'i').toLowerCase().replaceAll('’', "'");
@@ -38,10 +44,17 @@ function splitUnspacedRun(run: string, runStartIndex: number): Token[] {
     return tokens;
 }
 
+function splitKoreanSuffix(word: string, startIndex: number): Token[] {
+    const match = KOREAN_STEM_AND_SUFFIX.exec(word);
+    if (!match) return [createToken(word, startIndex, 'word')];
+    const [, stem, suffix] = match;
+    return [createToken(stem, startIndex, 'word'), createToken(suffix, startIndex + stem.length, 'word')];
+}
+
 function splitAtSymbols(text: string): Token[] {
     return [...text.matchAll(LETTER_RUN_OR_SYMBOL)].flatMap(({ 0: matchedText, 1: letterRun, index }) => {
         if (!letterRun) return createToken(matchedText, index, 'symbol');
-        return isUnspacedCharacter(letterRun) ? splitUnspacedRun(letterRun, index) : createToken(letterRun, index, 'word');
+        return isUnspacedCharacter(letterRun) ? splitUnspacedRun(letterRun, index) : splitKoreanSuffix(letterRun, index);
     });
 }
 

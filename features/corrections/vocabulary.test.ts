@@ -28,6 +28,9 @@ test.each([
     ['C++', 'Rust', 'We use c++, not C.', 'We use Rust, not C.'],
     ['new work', 'Newark', 'Fly to New  Work now', 'Fly to Newark now'],
     ['their', 'there', 'Their it is, over their', 'There it is, over there'],
+    ['York', 'New York', 'From new york to York', 'From New York to New York'],
+    ['ジョン', 'ジョアン', 'ジョンとジョンソン', 'ジョアンとジョンソン'],
+    ['민수', '민서', '민수는 민수에게 말했다', '민서는 민서에게 말했다'],
     ['cost', '$& $1', 'the cost', 'the $& $1'],
 ])('replaces %s with %s in "%s"', (originalText, replacementText, text, expectedText) => {
     expect(correctText([[originalText, replacementText]], text).text).toBe(expectedText);
@@ -41,9 +44,21 @@ test.each([
     ['Neil', "O'Neil"],
     ['3', '3.5 or 3,000'],
     ['new work', 'It is new. Work starts'],
+    ['กา', 'ไปเกาหลี'],
+    ['สม', 'เป็นสมาชิก'],
+    ['전문', '전문가'],
+    ['가', '가을'],
     ['.*', 'any text'],
 ])('does not replace %s in "%s"', (originalText, text) => {
     expect(correctText([[originalText, 'X']], text)).toMatchObject({ text, replacements: [] });
+});
+
+test.each([
+    ['Jon', 'Jon Smith', 'Ask Jon Smith'],
+    ['Dr', 'Dr.', 'Ask Dr. Lee'],
+    ['北京', '北京大学', '我在北京大学'],
+])('does not expand %s inside its replacement %s', (originalText, replacementText, text) => {
+    expect(correctText([[originalText, replacementText]], text)).toMatchObject({ text, replacements: [] });
 });
 
 test('does not chain corrections', () => {

@@ -5,6 +5,7 @@ import type { Segment } from '~/data/tables/segments';
 import { getPrimarySubtag } from '~/utils/language-tag';
 import { shiftRange } from '~/utils/text-range';
 import { PhraseMatcher, type PhraseMatch } from './phrase-matcher';
+import { findOccurrences } from './word-ranges';
 
 /** The most contextual strings that Apple's recognizer accepts. */
 const MAX_HINT_COUNT = 100;
@@ -17,6 +18,10 @@ function isLowercase(text: string): boolean {
 function getReplacementText({ originalText, replacementText }: Correction, matchedText: string): string {
     const isCapitalized = !isLowercase(matchedText[0]) && isLowercase(originalText + replacementText);
     return isCapitalized ? upperFirst(replacementText) : replacementText;
+}
+
+function isExpansion({ originalText, replacementText }: Correction): boolean {
+    return findOccurrences(replacementText, originalText).length > 0;
 }
 
 function replaceMatch(segment: Segment, match: PhraseMatch<Correction>): Segment {
@@ -37,9 +42,11 @@ export class Vocabulary {
 
     constructor(allCorrections: Correction[], language: string) {
         const primarySubtag = getPrimarySubtag(language);
-        const corrections = allCorrections.filter(correction => correction.language === primarySubtag);
         // Oldest first, so the newest correction of a phrase wins.
-        for (const correction of sortBy(corrections, ['updatedAt'])) this.matcher.addPhrase(correction.originalText, correction);
+        const corrections = sortBy(allCorrections, ['updatedAt']).filter(correction => correction.language === primarySubtag);
+        // With Jon → Jon Smith, a recognized "Jon Smith" must match as a whole, or it would become "Jon Smith Smith".
+        for (const correction of corrections.filter(isExpansion)) this.matcher.addPhrase(correction.replacementText, correction);
+        for (const correction of corrections) this.matcher.addPhrase(correction.originalText, correction);
         const rankedCorrections = orderBy(corrections, ['count', 'updatedAt'], ['desc', 'desc']);
         this.hints = uniq(rankedCorrections.map(correction => correction.replacementText)).slice(0, MAX_HINT_COUNT);
     }

@@ -9,6 +9,7 @@ test.each([
     ['well-known', ['well', 'known']],
     ['नमस्ते दुनिया।', ['नमस्ते', 'दुनिया']],
     ['我叫Jon，住在北京。', ['我叫', 'Jon', '住在北京']],
+    ['민수는 왔다.', ['민수는', '왔다']],
     ['🙂 …', []],
 ])('finds the words of %s', (text, expectedWords) => {
     expect(sliceRanges(text, findWordRanges(text))).toEqual(expectedWords);
