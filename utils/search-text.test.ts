@@ -5,19 +5,19 @@ function findMatchedTexts(text: string, query: string) {
     return findMatchRanges(text, query).map(range => text.slice(range.startIndex, range.endIndex));
 }
 
-it('maps a match back across a character that expands', () => {
+test('maps a match back across a character that expands', () => {
     expect(findMatchedTexts('Straße am Café', 'cafe')).toEqual(['Café']);
 });
 
-it('includes a trailing combining accent in the match', () => {
+test('includes a trailing combining accent in the match', () => {
     expect(findMatchedTexts('Jose\u0301 spoke', 'jose')).toEqual(['Jose\u0301']);
 });
 
-it('finds nothing for a blank query', () => {
+test('finds nothing for a blank query', () => {
     expect(findMatchRanges('two words', ' ')).toEqual([]);
 });
 
-it('finds the exact range of a word after arbitrary Unicode text', () => {
+test('finds the exact range of a word after arbitrary Unicode text', () => {
     const hasExactRange = (prefix: string) => findMatchedTexts(`${prefix} Dredging`, 'dredging').join() === 'Dredging';
     assert(property(string({ unit: 'binary' }), hasExactRange), { seed: 1, numRuns: 500 });
 });

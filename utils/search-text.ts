@@ -1,10 +1,15 @@
 import type { TextRange } from './text-range';
 
 /**
- * Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel, and zero-width characters.
+ * Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel, and invisible formatting characters.
  * The vowel signs of Indic scripts and Thai are kept, because they distinguish words.
  */
-const IGNORED_CHARACTERS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670]|[\u0640\u200b-\u200f]/g;
+const IGNORED_CHARACTERS =
+    /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\ufe0e\ufe0f]|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+function mapToAsciiDigits(digits: string): Record<string, string> {
+    return Object.fromEntries([...digits].map((digit, value) => [digit, String(value)]));
+}
 
 /** Characters that Unicode decomposition leaves distinct although users type them interchangeably. */
 const FOLDED_CHARACTERS: Record<string, string> = {
@@ -18,7 +23,16 @@ const FOLDED_CHARACTERS: Record<string, string> = {
     œ: 'oe',
     ی: 'ي',
     ک: 'ك',
+    ى: 'ي',
+    ة: 'ه',
+    '‘': "'",
     '’': "'",
+    // The modifier letters that Uzbek and Ukrainian use as apostrophes.
+    '\u02bb': "'",
+    '\u02bc': "'",
+    '\u2010': '-',
+    ...mapToAsciiDigits('٠١٢٣٤٥٦٧٨٩'),
+    ...mapToAsciiDigits('۰۱۲۳۴۵۶۷۸۹'),
 };
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
 
