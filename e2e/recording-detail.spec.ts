@@ -86,7 +86,8 @@ test('follows playback until the user scrolls away', async ({ app, page }) => {
     await app.navigate(`/recording/${await app.addRecording({ segments: NUMBERED_SEGMENTS })}?positionMs=40000`);
     await expect(getSegment(app, 'Line 40.')).toBeInViewport();
     await getSegment(app, 'Line 46.').click();
-    await expect(getSegment(app, 'Line 53.')).toBeInViewport();
+    await expect(getSegment(app, 'Line 46.')).not.toBeInViewport();
+    await expect(page.getByTestId('active-segment')).toBeInViewport();
 
     await expect(async () => {
         await page.mouse.wheel(0, -10_000);
