@@ -70,3 +70,8 @@ html .text-right {
     direction: ltr;
     text-align: center;
 }
+
+/* Tailwind's base styles would override placeholderTextColor. */
+html[dir] :is(input, textarea)::placeholder {
+    color: var(--placeholderTextColor);
+}

@@ -2,11 +2,13 @@ import type { Page } from '@playwright/test';
 import { basename, join } from 'node:path';
 import type { DevServer } from '~/dev/server/dev-server';
 import { settingsChanged } from '~/store/settings-slice';
+import { listSeriousFindings } from '../support/accessibility';
 import type { AppDriver } from '../support/app-driver';
 import { SCREENSHOT_DIRECTORY } from '../support/build-paths';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 const MAX_SCREENSHOT_ATTEMPTS = 4;
+const AXE_PROJECT_NAMES = ['light', 'dark'];
 
 type ArrangeState = (fixtures: { app: AppDriver; page: Page; server: DevServer }) => Promise<unknown>;
 
@@ -35,5 +37,6 @@ export function defineScenario(stateName: string, arrangeState: ArrangeState): v
         await arrangeState({ app, page, server });
         const fileName = `${basename(titlePath[0], '.screenshots.ts')}-${stateName}.png`;
         await saveStableScreenshot(page, join(SCREENSHOT_DIRECTORY, project.name, fileName));
+        if (AXE_PROJECT_NAMES.includes(project.name)) expect(await listSeriousFindings(page)).toEqual([]);
     });
 }
