@@ -117,6 +117,31 @@ describe('with the lock enabled', () => {
     });
 });
 
+describe('a verification that arrives in the background', () => {
+    async function returnAfterVerification(delayMs) {
+        let resolvePrompt;
+        const app = await launchWithLock({ promptResult: new Promise(resolve => (resolvePrompt = resolve)) });
+        const { authenticator, clock, lifecycle } = app.platform;
+        clock.freeze();
+        lifecycle.setForeground(false);
+        resolvePrompt(true);
+        await setImmediate();
+        authenticator.promptResult = PENDING_PROMPT;
+        clock.advance(delayMs);
+        lifecycle.setForeground(true);
+        await setImmediate();
+        return app;
+    }
+
+    test('unlocks on the immediate return from the passcode activity', async () => {
+        expect(isLocked(await returnAfterVerification(100))).toBe(false);
+    });
+
+    test('does not unlock on a return after 60 s', async () => {
+        expect(isLocked(await returnAfterVerification(60_000))).toBe(true);
+    });
+});
+
 test('never prompts while the lock is disabled', async () => {
     const app = await createTestApp();
 

@@ -6,6 +6,9 @@ import type { CoreServices } from '../core-services';
 
 type AuthenticationResult = 'verified' | 'rejected' | 'unavailable' | 'failed';
 
+/** Android reports the result of its passcode activity just before the app returns to the foreground. */
+const BACKGROUND_VERIFICATION_TIMEOUT_MS = 2000;
+
 export function selectIsAppLockEnabled(state: RootState): boolean {
     return state.settings.isAppLockEnabled;
 }
@@ -18,6 +21,8 @@ export class AppLockService {
     readonly hasUnlockFailed = new ObservableValue(false);
     private pendingPromptCount = 0;
     private shouldPromptInForeground = true;
+    /** The monotonic time of a verification that succeeded since the app left the foreground. */
+    private backgroundVerificationMs = -Infinity;
 
     constructor(private readonly core: CoreServices) {}
 
@@ -50,8 +55,11 @@ export class AppLockService {
     private handleForegroundChange(isForeground: boolean): void {
         if (!isForeground) {
             this.isUserVerified.setValue(false);
+            this.backgroundVerificationMs = -Infinity;
             // Android's passcode prompt is another activity. Prompting on the return from it would loop when the user cancels.
             this.shouldPromptInForeground = this.pendingPromptCount === 0;
+        } else if (this.core.platform.clock.getMonotonicMs() - this.backgroundVerificationMs <= BACKGROUND_VERIFICATION_TIMEOUT_MS) {
+            this.isUserVerified.setValue(true);
         } else if (this.shouldPromptInForeground) {
             this.shouldPromptInForeground = false;
             if (this.isEnabled()) void this.unlockApp();
@@ -67,7 +75,8 @@ export class AppLockService {
                 return 'unavailable';
             }
             if (!(await platform.authenticator.authenticateUser(i18n.t('appLock.prompt')))) return 'rejected';
-            this.isUserVerified.setValue(true);
+            if (platform.lifecycle.isForeground()) this.isUserVerified.setValue(true);
+            else this.backgroundVerificationMs = platform.clock.getMonotonicMs();
             return 'verified';
         } catch {
             return 'failed';
