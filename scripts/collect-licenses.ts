@@ -2,6 +2,7 @@ import { compact, countBy, maxBy, partition, sortBy, uniq, uniqBy } from 'es-too
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { LicenseList } from '~/features/settings/license-list';
+import { listShippedPackages } from './shipped-packages';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)\b/i;
@@ -10,14 +11,6 @@ const COPYRIGHT_LINE = /^\W*(Copyright\s+(?!and\b|Holder|License|[[{]yyyy)|©)/;
 /** Native libraries that react-native-sherpa-onnx links, apart from FFmpeg and its codecs, which the build disables. */
 const NATIVE_LICENSES = { 'sherpa-onnx': 'Apache-2.0', onnxruntime: 'MIT', libarchive: 'BSD-2-Clause', zstd: 'BSD-3-Clause' };
 const NATIVE_LICENSE_DIRECTORY = 'node_modules/react-native-sherpa-onnx/THIRD_PARTY_LICENSES';
-
-interface LockEntry {
-    license?: string;
-    dev?: boolean;
-    optional?: boolean;
-    devOptional?: boolean;
-    link?: boolean;
-}
 
 interface LicenseSource {
     name: string;
@@ -35,21 +28,6 @@ function listLicenseFiles(directory: string): string[] {
         .filter(entry => entry.isFile() && LICENSE_FILE_NAME.test(entry.name))
         .map(entry => `${directory}/${entry.name}`)
         .sort();
-}
-
-/** Omits optional packages: they are build-tool binaries, and differ between development machines. */
-function listProductionPackages(): LicenseSource[] {
-    const lockEntries: Record<string, LockEntry> = JSON.parse(readText('package-lock.json')).packages;
-    return Object.entries(lockEntries)
-        .filter(
-            ([directory, entry]) =>
-                directory.startsWith('node_modules/') && !(entry.dev || entry.optional || entry.devOptional || entry.link),
-        )
-        .map(([directory, entry]) => ({
-            name: directory.replace(/.*node_modules\//, ''),
-            license: entry.license ?? '',
-            filePaths: listLicenseFiles(directory),
-        }));
 }
 
 /** Separates the copyright lines, and unwraps the rest to one line per paragraph. */
@@ -73,7 +51,12 @@ export function collectLicenses(): LicenseList {
         license,
         filePaths: [`${NATIVE_LICENSE_DIRECTORY}/${name}.txt`],
     }));
-    const sources = uniqBy([...listProductionPackages(), ...nativeLibraries], source => source.name);
+    const packages = listShippedPackages().map(({ name, license, directory }) => ({
+        name,
+        license,
+        filePaths: listLicenseFiles(directory),
+    }));
+    const sources: LicenseSource[] = uniqBy([...packages, ...nativeLibraries], source => source.name);
     const entries = sortBy(sources, ['name']).map(({ name, license, filePaths }) => ({ name, license, ...parseLicenseFiles(filePaths) }));
     // A package without a license file gets the text that most packages with its license have.
     const findUsualText = (license: string): string => {

@@ -71,7 +71,7 @@ defineScenario('about', async ({ app }) => {
 
 defineScenario('license', async ({ app, page }) => {
     await app.navigate('/settings/licenses');
-    await page.getByRole('button', { name: '@babel/core' }).click();
+    await page.getByRole('button', { name: '@babel/runtime' }).click();
     await page.getByText('Permission is hereby granted').waitFor();
 });
 
