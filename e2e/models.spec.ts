@@ -25,13 +25,12 @@ test('resumes a model download after a force quit, then transcribes in airplane 
         const earlierRequestCount = modelHost.requests.length;
         modelHost.setBehavior({ fault: 'none' });
         await app.launch('/settings/models');
-        await expect(modelCard.getByRole('img', { name: 'Ready' })).toBeVisible();
+        await expect(modelCard.getByRole('img', { name: 'In use' })).toBeVisible();
         const firstGet = modelHost.requests.slice(earlierRequestCount).find(request => request.method === 'GET');
         expect(firstGet.range).toMatch(new RegExp(`^bytes=${partialSize}-`));
     });
 
     await test.step('transcribe with the model and without a request', async () => {
-        await modelCard.getByRole('button', { name: 'Use' }).click();
         await app.waitForCommit();
         const earlierRequestCount = modelHost.requests.length;
         await app.setConditions({ network: 'airplane' });

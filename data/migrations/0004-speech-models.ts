@@ -5,6 +5,7 @@ export const speechModelsMigration: string[] = [
         progress INTEGER NOT NULL,
         path TEXT,
         error TEXT,
+        requested_language TEXT,
         is_mobile_data_allowed INTEGER NOT NULL DEFAULT 0
     )`,
 ];

@@ -12,8 +12,14 @@ export const speechModels = sqliteTable('speech_models', {
     /** The modelDirectory for ModelRuntime.createRecognizer. Null until the model is ready. */
     path: text(),
     error: text().$type<ModelErrorCode>(),
+    /** The language for which the user started the download. */
+    requestedLanguage: text(),
     /** The user's consent for this download, persisted so that it applies after a restart. */
     isMobileDataAllowed: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 export type SpeechModel = typeof speechModels.$inferSelect;
+
+export function createSpeechModel(fields: Pick<SpeechModel, 'id' | 'state'> & Partial<SpeechModel>): SpeechModel {
+    return { progress: 0, path: null, error: null, requestedLanguage: null, isMobileDataAllowed: false, ...fields };
+}

@@ -1,3 +1,4 @@
+import { createSpeechModel } from '~/data/tables/speech-models';
 import type { CoreServices } from '~/features/core-services';
 import { getModelPaths } from '~/features/models/model-paths';
 import { listRequiredPaths } from '~/platform/model-runtime';
@@ -9,5 +10,5 @@ export async function addReadyModel({ platform, store }: Pick<CoreServices, 'pla
     if (!model) throw new Error(`modelId ${modelId} is not in the catalog`);
     const path = getModelPaths(modelId).installedDirectory;
     for (const filePath of listRequiredPaths(model, path)) await platform.files.writeFile(filePath, 'weights');
-    store.dispatch(speechModelSaved({ id: modelId, state: 'ready', progress: 100, path, error: null, isMobileDataAllowed: false }));
+    store.dispatch(speechModelSaved(createSpeechModel({ id: modelId, state: 'ready', progress: 100, path })));
 }

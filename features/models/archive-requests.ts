@@ -1,6 +1,7 @@
 import type { HttpRequest, HttpResponse } from '~/platform/network';
 import { concatBytes } from '~/utils/bytes';
-import { ModelDownloadError, throwIfAborted, type DownloadContext } from './download-context';
+import { throwIfAborted } from '~/utils/throw-if-aborted';
+import { ModelDownloadError, type DownloadContext } from './download-context';
 
 export const STALL_TIMEOUT_MS = 30_000;
 /** Bounds memory use, because expo/fetch on Android buffers a response without backpressure. */
@@ -15,7 +16,7 @@ async function sendArchiveRequest(
     handleResponse: (response: HttpResponse) => Promise<void> | void,
 ): Promise<void> {
     await context.checkConnection();
-    throwIfAborted(context);
+    throwIfAborted(context.signal);
     const { platform, model, signal } = context;
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();

@@ -1,5 +1,6 @@
+import { throwIfAborted } from '~/utils/throw-if-aborted';
 import { appendRange, checkRemoteSize } from './archive-requests';
-import { getArchiveSize, ModelDownloadError, throwIfAborted, type DownloadContext } from './download-context';
+import { getArchiveSize, ModelDownloadError, type DownloadContext } from './download-context';
 
 /** Delays after consecutive requests that made no progress. The download fails when they are used up. */
 const RETRY_DELAYS_MS = [1000, 3000];
@@ -48,7 +49,7 @@ export async function transferArchive(context: DownloadContext): Promise<void> {
             if (!isRetryable) throw error;
         }
         offset = await getArchiveSize(context);
-        throwIfAborted(context);
+        throwIfAborted(context.signal);
         if (offset > maxOffset) {
             maxOffset = offset;
             retryCount = 0;

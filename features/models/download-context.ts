@@ -37,10 +37,6 @@ export class ModelDownloadError extends Error {
     }
 }
 
-export function throwIfAborted({ signal, model }: DownloadContext): void {
-    if (signal.aborted) throw new Error(`Download of model ${model.id} was aborted`);
-}
-
 export async function getArchiveSize({ platform, paths }: DownloadContext): Promise<number> {
     return (await platform.files.getFileInfo(paths.archivePath))?.sizeBytes ?? 0;
 }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { memoize, union } from 'es-toolkit';
 import { MODEL_DIRECTORY } from '~/data/paths';
-import type { ModelErrorCode, SpeechModel } from '~/data/tables/speech-models';
+import { createSpeechModel, type ModelErrorCode, type SpeechModel } from '~/data/tables/speech-models';
 import { StorageFullError } from '~/platform/file-storage';
 import type { CatalogModel } from '~/platform/model-runtime';
 import type { ConnectionType } from '~/platform/network';
@@ -18,6 +18,7 @@ import { watchState } from '~/store/watch-state';
 import { ObservableValue } from '~/utils/observable-value';
 import type { CoreServices } from '../core-services';
 import { ModelDownloadError, type DownloadContext, type DownloadProgress } from './download-context';
+import { shouldSelectDownloadedModel } from './download-selection';
 import { createEnginePreference } from './engine-selection';
 import { installModel, isModelInstalled } from './model-installation';
 import { getModelPaths } from './model-paths';
@@ -64,12 +65,10 @@ export class ModelDownloader {
     }
 
     /** Starts a download, or retries a failed one from its partial file. */
-    downloadModel(modelId: string): void {
+    downloadModel(modelId: string, requestedLanguage: string | null = null): void {
         const speechModel = this.getSpeechModel(modelId);
         if (speechModel && speechModel.state !== 'failed') return;
-        this.core.store.dispatch(
-            speechModelSaved({ id: modelId, state: 'downloading', progress: 0, path: null, error: null, isMobileDataAllowed: false }),
-        );
+        this.core.store.dispatch(speechModelSaved(createSpeechModel({ id: modelId, state: 'downloading', requestedLanguage })));
         this.scheduleDownloads();
     }
 
@@ -132,6 +131,7 @@ export class ModelDownloader {
     }
 
     private async runDownload(modelId: string): Promise<void> {
+        const { platform, store, persistence } = this.core;
         const model = this.findCatalogModel(modelId);
         if (!model || this.getSpeechModel(modelId)?.state !== 'downloading') return;
         const abortController = new AbortController();
@@ -139,13 +139,17 @@ export class ModelDownloader {
         this.abortController = abortController;
         this.activeDownload.setValue({ modelId, phase: 'transferring', fraction: 0 });
         // iOS suspends the app, and the download with it, when the screen locks.
-        const releaseWakeLock = this.core.platform.systemUi.keepScreenAwake();
+        const releaseWakeLock = platform.systemUi.keepScreenAwake();
         try {
             // Files without a committed row are deleted at the next start.
-            await this.core.persistence.waitForCommit();
+            await persistence.waitForCommit();
             await installModel(context);
-            if (!context.signal.aborted)
-                this.updateSpeechModel(modelId, { state: 'ready', progress: 100, path: context.paths.installedDirectory });
+            if (context.signal.aborted) return;
+            // Before the state change, which queues the recordings that were waiting for a model.
+            if (shouldSelectDownloadedModel(store.getState(), platform.modelCatalog, model)) {
+                store.dispatch(settingsChanged(createEnginePreference(modelId)));
+            }
+            this.updateSpeechModel(modelId, { state: 'ready', progress: 100, path: context.paths.installedDirectory });
         } catch (error) {
             if (!context.signal.aborted) this.updateSpeechModel(modelId, { state: 'failed', error: getErrorCode(error) });
         } finally {

@@ -1,9 +1,10 @@
 import { difference } from 'es-toolkit';
 import type { FileStorage } from '~/platform/file-storage';
 import { listRequiredPaths, type CatalogModel } from '~/platform/model-runtime';
+import { throwIfAborted } from '~/utils/throw-if-aborted';
 import { MIN_FREE_BYTES_TO_START } from '../capture/storage-limits';
 import { transferArchive } from './archive-transfer';
-import { getArchiveSize, ModelDownloadError, throwIfAborted, type DownloadContext } from './download-context';
+import { getArchiveSize, ModelDownloadError, type DownloadContext } from './download-context';
 import { getModelPaths } from './model-paths';
 
 /** The archive and its extracted files exist at the same time, and a recording must still be able to start. */
@@ -41,7 +42,7 @@ async function extractArchive(context: DownloadContext): Promise<void> {
     onProgress(0);
     // On iOS, extraction blocks the native queue just as inference does.
     await nativeQueueMutex.runExclusive(() => {
-        throwIfAborted(context);
+        throwIfAborted(context.signal);
         return platform.modelRuntime.extractArchive({
             archivePath: paths.archivePath,
             outputDirectory: paths.stagingDirectory,
@@ -87,7 +88,7 @@ export async function installModel(context: DownloadContext): Promise<void> {
         await transferArchive(context);
         // A capture keeps the app running in the background, where iOS terminates it for sustained CPU use.
         context.checkCapture();
-        throwIfAborted(context);
+        throwIfAborted(context.signal);
         await verifyChecksum(context);
         await installArchive(context);
     }

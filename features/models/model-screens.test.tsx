@@ -25,7 +25,7 @@ describe('model manager', () => {
         host.setBehavior({ fault: 'none' });
         await pressControl('button', 'Retry: Moonshine Tiny');
 
-        expect(await screen.findByText('Ready')).toBeOnTheScreen();
+        expect(await screen.findByText('In use')).toBeOnTheScreen();
     });
 
     test('asks before using mobile data', async () => {
@@ -38,7 +38,7 @@ describe('model manager', () => {
 
         await pressControl('button', 'Use mobile data');
 
-        expect(await screen.findByText('Ready')).toBeOnTheScreen();
+        expect(await screen.findByText('In use')).toBeOnTheScreen();
     });
 
     test('deletes a model after confirmation', async () => {

@@ -37,7 +37,7 @@ function ModelOffer({ language }: { language: string }): ReactNode {
             icon={Download}
             tone="info"
             message={t('engine.modelOffer', { language: formatLanguageName(language), size: formatBytes(model.sizeBytes) })}
-            action={{ label: t('models.get'), onPress: () => models.downloadModel(model.id) }}
+            action={{ label: t('models.get'), onPress: () => models.downloadModel(model.id, language) }}
         />
     );
 }

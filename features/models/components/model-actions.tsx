@@ -13,20 +13,23 @@ import { useAppDispatch } from '~/store/hooks';
 import { settingsChanged } from '~/store/settings-slice';
 import { useServices } from '../../services-context';
 import { createEnginePreference } from '../engine-selection';
-import { fitsInMemory } from '../model-ranking';
+import { fitsInMemory, hasLanguage } from '../model-ranking';
+
+const ICON_BUTTON_PROPS = { iconSize: 18, variant: 'muted', isRound: true } as const;
 
 interface ModelActionsProps {
     model: CatalogModel;
+    language: string;
     state: SpeechModel['state'] | 'absent';
-    canSelect: boolean;
+    isInUse: boolean;
 }
 
-export function ModelActions({ model, state, canSelect }: ModelActionsProps): ReactNode {
+export function ModelActions({ model, language, state, isInUse }: ModelActionsProps): ReactNode {
     const { t } = useTranslation();
     const { models, platform } = useServices();
     const dispatch = useAppDispatch();
     const confirmAction = useConfirmation();
-    const downloadModel = (): void => models.downloadModel(model.id);
+    const downloadModel = (): void => models.downloadModel(model.id, language);
     const selectModel = (): void => void dispatch(settingsChanged(createEnginePreference(model.id)));
     const addModelName = (actionLabel: string): string => t('models.action', { action: actionLabel, name: model.name });
     const getButtonProps = (label: string) => ({ label, 'aria-label': addModelName(label), variant: 'tinted', size: 'small' }) as const;
@@ -49,26 +52,18 @@ export function ModelActions({ model, state, canSelect }: ModelActionsProps): Re
         return (
             <IconButton
                 icon={X}
-                iconSize={18}
-                variant="muted"
-                isRound
+                {...ICON_BUTTON_PROPS}
                 label={addModelName(t('actions.cancel'))}
                 onPress={() => models.deleteModel(model.id)}
             />
         );
     }
+    const canSelect = state === 'ready' && !isInUse && hasLanguage(model, language);
     return (
         <View className="flex-row items-center gap-1">
             {state === 'failed' && <Button {...getButtonProps(t('actions.retry'))} onPress={downloadModel} />}
-            {state === 'ready' && canSelect && <Button {...getButtonProps(t('models.use'))} onPress={selectModel} />}
-            <IconButton
-                icon={Trash}
-                iconSize={18}
-                variant="muted"
-                isRound
-                label={addModelName(t('actions.delete'))}
-                onPress={confirmDeletion}
-            />
+            {canSelect && <Button {...getButtonProps(t('models.use'))} onPress={selectModel} />}
+            <IconButton icon={Trash} {...ICON_BUTTON_PROPS} label={addModelName(t('actions.delete'))} onPress={confirmDeletion} />
         </View>
     );
 }

@@ -19,7 +19,7 @@ import { useFormatters } from '../../interface-language/use-formatters';
 import { useServices } from '../../services-context';
 import { useDownloadStatus } from '../hooks/use-download-status';
 import { useEngineChoice } from '../hooks/use-engine-availability';
-import { findRecommendedModel, fitsInMemory, hasLanguage, isUnreliable } from '../model-ranking';
+import { findRecommendedModel, fitsInMemory, isUnreliable } from '../model-ranking';
 import { getModelSummary } from '../model-summary';
 import { ModelActions } from './model-actions';
 
@@ -104,7 +104,7 @@ export function ModelCard({ model, language, className }: ModelCardProps & { cla
                     <Text variant="row">{getModelSummary(t, model)}</Text>
                     <ModelFacts model={model} />
                 </View>
-                <ModelActions model={model} state={speechModel?.state ?? 'absent'} canSelect={!isInUse && hasLanguage(model, language)} />
+                <ModelActions model={model} language={language} state={speechModel?.state ?? 'absent'} isInUse={isInUse} />
             </View>
             {speechModel && !isReady ? (
                 <DownloadState model={model} speechModel={speechModel} />
