@@ -28,7 +28,3 @@ export class PeerError extends Error {
         super(`Peer reported error code ${code}`);
     }
 }
-
-export function isPeerError(error: unknown, code: ErrorCode): boolean {
-    return error instanceof PeerError && error.code === code;
-}

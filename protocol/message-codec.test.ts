@@ -20,6 +20,20 @@ it('ignores unknown fields', () => {
     expect(decodeMessage(encodeMessage({ type: 'unpair', reason: 'new field' }))).toEqual({ type: 'unpair', body: new Uint8Array() });
 });
 
+it('reads null as an empty value in a result', () => {
+    const header = { type: 'result', recordingId, revision: 1, summary: null, actionItems: null, speakers: null, speakerTurns: null };
+
+    expect(decodeMessage(encodeMessage(header))).toMatchObject({ summary: '', actionItems: [], speakers: {} });
+});
+
+it('accepts segments and bookmarks with fields of another implementation', () => {
+    const segments = [{ id: 7, start: 0, speakerKey: null, text: 'Hello.' }];
+    const bookmarks = [{ timeMs: 5, comment: null }];
+    const metadata = { title: 'Interview', createdAt: '2027-01-08T10:00:00', durationMs: 10, language: null, segments, bookmarks };
+
+    expect(decodeMessage(encodeMessage({ type: 'update', recordingId, revision: 1, metadata }))).toMatchObject({ metadata });
+});
+
 it('removes control characters and direction overrides from a name', () => {
     expect(decodeMessage(encodeMessage({ type: 'hello', name: '\u202eStudio\ndesktop', features: [] }))).toMatchObject({
         name: 'Studio desktop',

@@ -6,40 +6,34 @@ import { ProtocolError } from './errors';
 const name = v.pipe(v.string(), v.transform(sanitizeDeviceName));
 const recordingId = uuidSchema;
 
-const segmentSchema = v.object({
-    id: v.optional(v.string()),
-    index: v.optional(countSchema),
-    startMs: timeMsSchema,
-    endMs: timeMsSchema,
-    /** Null until the speaker has a name. */
+/** The protocol does not fix the fields of a segment or bookmark. These are the ones that the desktop stand-in displays. */
+const segmentSchema = v.looseObject({
+    startMs: v.nullish(timeMsSchema),
     speaker: v.nullish(v.string()),
-    speakerKey: v.optional(v.string()),
+    speakerKey: v.nullish(v.string()),
     text: v.string(),
-    edited: v.optional(v.boolean()),
 });
-
-const bookmarkSchema = v.looseObject({ offsetMs: timeMsSchema, comment: v.optional(v.string()) });
 
 const metadataSchema = v.object({
     title: v.string(),
-    /** The phone sends epoch milliseconds. */
-    createdAt: v.union([v.number(), v.pipe(v.string(), v.isoTimestamp())]),
+    /** Epoch milliseconds, or a date string from another implementation. */
+    createdAt: v.union([v.number(), v.string()]),
     durationMs: timeMsSchema,
-    language: v.string(),
-    segments: v.array(segmentSchema),
-    bookmarks: v.array(bookmarkSchema),
+    language: v.nullable(v.string()),
+    segments: v.nullable(v.array(segmentSchema), []),
+    bookmarks: v.nullable(v.array(v.unknown()), []),
 });
 
 const speakerTurnSchema = v.object({ startMs: timeMsSchema, endMs: timeMsSchema, speakerKey: nonEmptyStringSchema });
 
 const resultContentSchema = v.object({
-    summary: v.string(),
-    actionItems: v.array(v.string()),
-    speakers: v.record(v.string(), v.string()),
-    speakerTurns: v.optional(v.array(speakerTurnSchema)),
+    summary: v.nullable(v.string(), ''),
+    actionItems: v.nullable(v.array(v.string()), []),
+    speakers: v.nullable(v.record(v.string(), v.string()), {}),
+    speakerTurns: v.nullish(v.array(speakerTurnSchema)),
 });
 
-/** Unknown fields are dropped. */
+/** Unknown fields are dropped. Null is read as an empty collection, which is how some JSON libraries write one. */
 export const headerSchema = v.variant('type', [
     v.object({ type: v.literal('ping') }),
     v.object({ type: v.literal('pair_commit'), name, commitment: hex32BytesSchema }),
@@ -47,7 +41,7 @@ export const headerSchema = v.variant('type', [
     v.object({ type: v.literal('pair_reveal'), phoneNonce: hex32BytesSchema }),
     v.object({ type: v.literal('pair_confirm') }),
     v.object({ type: v.literal('pair_decline') }),
-    v.object({ type: v.literal('hello'), name, features: v.array(v.string()) }),
+    v.object({ type: v.literal('hello'), name, features: v.nullable(v.array(v.string()), []) }),
     v.object({ type: v.literal('not_paired') }),
     v.object({
         type: v.literal('offer'),

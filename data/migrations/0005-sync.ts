@@ -19,7 +19,8 @@ export const syncMigration: string[] = [
         state TEXT NOT NULL,
         error TEXT,
         attempts INTEGER NOT NULL,
-        synced_revision INTEGER NOT NULL
+        synced_revision INTEGER NOT NULL,
+        is_automatic INTEGER NOT NULL
     )`,
     'CREATE INDEX sync_items_by_recording ON sync_items (recording_id)',
     `CREATE TABLE desktop_results (

@@ -39,6 +39,8 @@ export const syncItems = sqliteTable('sync_items', {
     attempts: integer().notNull(),
     /** The revision of the recording that the desktop has acknowledged. */
     syncedRevision: integer().notNull(),
+    /** True when automatic sync queued the item and the user has not requested it since. */
+    isAutomatic: integer({ mode: 'boolean' }).notNull(),
 });
 
 export type SyncItem = typeof syncItems.$inferSelect;

@@ -1,12 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { appendFileSync, readdirSync, readFileSync } from 'node:fs';
+import { appendFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { systemClock } from '~/platform/clock';
 import { ConnectionLostError } from '~/protocol/errors';
 import { CHUNK_BYTES } from '~/protocol/limits';
+import { createFrozenClock } from '../testing/frozen-clock';
 import { receiveMessage } from '../testing/scripted-peers';
 import { connectAdmittedPhone, PHONE_ID } from '../testing/scripted-phone';
-import { startTestDesktop } from '../testing/sync-fixture';
+import { listArchivedTitles, startTestDesktop } from '../testing/sync-fixture';
 import { createTemporaryDirectory } from '../testing/test-cleanup';
 
 const DAY_MS = 86_400_000;
@@ -29,12 +29,21 @@ async function sendChunk(channel, offset) {
     return receiveMessage(channel, 'ack');
 }
 
-async function sendRecording(desktop, offerChanges = {}) {
-    const { channel } = await connectAndOffer(desktop, offerChanges);
+async function sendAllChunks(channel) {
     await sendChunk(channel, 0);
     await sendChunk(channel, CHUNK_BYTES);
     await receiveMessage(channel, 'complete');
+}
+
+async function sendRecording(desktop, offerChanges = {}) {
+    const { channel } = await connectAndOffer(desktop, offerChanges);
+    await sendAllChunks(channel);
     return channel;
+}
+
+async function sendUpdate(channel, revision) {
+    await channel.sendMessage({ type: 'update', recordingId, revision, metadata: { ...metadata, title: `Revision ${revision}` } });
+    await receiveMessage(channel, 'update_ack');
 }
 
 /** Resolves to the dataDirectory of a desktop that stopped after one chunk. */
@@ -78,8 +87,10 @@ it.each([
     [CHUNK_BYTES, 6],
     [0, 8],
 ])('accepts at offset %i when the partial is %i days old', async (expectedOffset, dayCount) => {
-    const clock = { ...systemClock, getEpochMs: () => Date.now() + dayCount * DAY_MS };
+    const clock = createFrozenClock();
     const desktop = await startTestDesktop({ dataDirectory: await createPartialTransfer(), clock });
+
+    clock.advance(dayCount * DAY_MS);
 
     expect((await connectAndOffer(desktop)).offset).toBe(expectedOffset);
 });
@@ -134,12 +145,29 @@ it('keeps the metadata with the highest revision', async () => {
     const desktop = await startTestDesktop();
     const channel = await sendRecording(desktop);
 
-    for (const revision of [7, 6]) {
-        await channel.sendMessage({ type: 'update', recordingId, revision, metadata: { ...metadata, title: `Revision ${revision}` } });
-        await receiveMessage(channel, 'update_ack');
-    }
+    for (const revision of [7, 6]) await sendUpdate(channel, revision);
 
-    expect(desktop.context.archive.findRecording(key)?.metadata.title).toBe('Revision 7');
+    expect(listArchivedTitles(desktop)).toEqual(['Revision 7']);
+});
+
+it('keeps an update that arrives during the transfer', async () => {
+    const desktop = await startTestDesktop();
+    const { channel } = await connectAndOffer(desktop);
+
+    await sendUpdate(channel, 6);
+    await sendAllChunks(channel);
+
+    expect(listArchivedTitles(desktop)).toEqual(['Revision 6']);
+});
+
+it('keeps newer metadata when an offer replaces missing audio', async () => {
+    const desktop = await startTestDesktop();
+    await sendUpdate(await sendRecording(desktop), 6);
+    rmSync(join(desktop.context.archive.getDirectory(key), 'audio.m4a'));
+
+    await sendRecording(desktop);
+
+    expect(listArchivedTitles(desktop)).toEqual(['Revision 6']);
 });
 
 it('repeats an unacknowledged result after a restart and hello', async () => {

@@ -7,7 +7,7 @@ import type { SecureChannel } from '~/protocol/secure-channel';
 import { AUDIO_MIME_TYPES } from '~/utils/audio-formats';
 import type { DesktopContext } from './desktop-context';
 import { computeFileSha256 } from './durable-files';
-import { PartialFile } from './partial-file';
+import { deleteExpiredPartials, PartialFile } from './partial-file';
 import { ReportedError } from './reported-error';
 import { applyTransferCondition } from './transfer-condition';
 
@@ -30,7 +30,7 @@ export class AudioReceiver {
     ) {}
 
     async handleOffer(offer: Header<'offer'>): Promise<void> {
-        const { archive, partialDirectory } = this.context;
+        const { archive, clock, partialDirectory } = this.context;
         const { recordingId, sha256, totalBytes, format } = offer;
         if (this.transfer)
             throw new ProtocolError(`Received an offer during the transfer of recordingId ${this.transfer.offer.recordingId}`);
@@ -43,6 +43,7 @@ export class AudioReceiver {
             return this.channel.sendMessage({ type: 'complete', recordingId, sha256 });
         }
 
+        deleteExpiredPartials(partialDirectory, clock.getEpochMs());
         const partial = await PartialFile.open(join(partialDirectory, `${this.phoneId}.${recordingId}.${sha256}`));
         this.transfer = { offer, partial };
         await this.channel.sendMessage({ type: 'accept', recordingId, offset: partial.offset });
@@ -69,6 +70,13 @@ export class AudioReceiver {
         await partial.appendBytes(body);
         void this.postAcknowledgement({ type: 'ack', recordingId, offset: partial.offset });
         if (partial.offset === offer.totalBytes) await this.completeTransfer(transfer);
+    }
+
+    /** A recording in transfer is not in the archive yet, so its update replaces the metadata of its offer. */
+    updateOffer({ recordingId, revision, metadata }: Header<'update'>): void {
+        const { transfer } = this;
+        if (transfer?.offer.recordingId !== recordingId || revision < transfer.offer.revision) return;
+        transfer.offer = { ...transfer.offer, revision, metadata };
     }
 
     /** Keeps the partial file for a later offer. */

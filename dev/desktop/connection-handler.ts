@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { memoize, noop, once } from 'es-toolkit';
 import type { TcpConnection } from '~/platform/network';
+import { ConnectionLostError } from '~/protocol/errors';
 import { acceptChannel } from '~/protocol/handshake';
 import { computeDeviceId } from '~/protocol/keys';
-import { HANDSHAKE_TIMEOUT_MS, RECEIVE_TIMEOUT_MS } from '~/protocol/limits';
+import { RECEIVE_TIMEOUT_MS } from '~/protocol/limits';
 import { requireMessageType, type Header } from '~/protocol/messages';
 import type { SecureChannel } from '~/protocol/secure-channel';
 import type { DesktopContext } from './desktop-context';
@@ -12,6 +13,8 @@ import { PhoneSession } from './phone-session';
 import { getErrorCode } from './reported-error';
 
 const MAX_UNAUTHENTICATED_CONNECTIONS = 8;
+/** Ends an unauthenticated connection that sends only pings. */
+const FIRST_MESSAGE_TIMEOUT_MS = 60_000;
 
 /** Keeps reading until the phone closes, because closing with unread data resets the connection and can lose the message. */
 async function sendFinalMessage(channel: SecureChannel, header: Header<'error' | 'not_paired'>): Promise<void> {
@@ -25,7 +28,7 @@ async function sendFinalMessage(channel: SecureChannel, header: Header<'error' |
 /** Takes each connection through the handshake and admission, and keeps one session per phone. */
 export class ConnectionHandler {
     readonly sessionsByPhoneId = new Map<string, PhoneSession>();
-    private readonly getSessionMutex = memoize((_phoneId: string) => new Mutex());
+    private readonly getSessionMutex = memoize((_phoneId: string) => new Mutex(new ConnectionLostError('Replaced by a newer connection')));
     private unauthenticatedCount = 0;
 
     constructor(
@@ -47,7 +50,7 @@ export class ConnectionHandler {
     private async handleChannel(channel: SecureChannel, onAuthenticated: () => void): Promise<void> {
         const phoneId = computeDeviceId(this.context.crypto, channel.remotePublicKey);
         try {
-            const firstMessage = await channel.connection.runWithTimeout(HANDSHAKE_TIMEOUT_MS, () => channel.receiveMessage());
+            const firstMessage = await channel.connection.runWithTimeout(FIRST_MESSAGE_TIMEOUT_MS, () => channel.receiveMessage());
             const request = requireMessageType(firstMessage, 'hello', 'pair_commit');
             if (request.type === 'pair_commit') await this.pairing.pairPhone(channel, phoneId, request);
             if (!this.context.phones.isAdmitted(phoneId)) return await sendFinalMessage(channel, { type: 'not_paired' });
@@ -62,10 +65,12 @@ export class ConnectionHandler {
         }
     }
 
-    /** Closes the phone's older connection, and waits until it has released its partial file. */
+    /** Closes the phone's older connections, including a waiting one, and waits until their partial file is released. */
     private runSession(channel: SecureChannel, phoneId: string): Promise<never> {
         this.sessionsByPhoneId.get(phoneId)?.channel.close();
-        return this.getSessionMutex(phoneId).runExclusive(() => {
+        const mutex = this.getSessionMutex(phoneId);
+        mutex.cancel();
+        return mutex.runExclusive(() => {
             const session = new PhoneSession(this.context, channel, phoneId);
             this.sessionsByPhoneId.set(phoneId, session);
             return session.handleMessages().finally(() => this.sessionsByPhoneId.delete(phoneId));

@@ -1,9 +1,10 @@
 import { ConnectionLostError } from '~/protocol/errors';
+import { PING_INTERVAL_MS } from '~/protocol/limits';
 import { requestPairing } from '~/protocol/pairing-exchange';
 import { nodeCryptoProvider as crypto } from '../fakes/node/node-crypto-provider';
 import { createFrozenClock } from '../testing/frozen-clock';
 import { connectScriptedPhone, openSocket, receiveMessage } from '../testing/scripted-peers';
-import { PHONE_KEY_PAIR } from '../testing/scripted-phone';
+import { connectAdmittedPhone, PHONE_KEY_PAIR } from '../testing/scripted-phone';
 import { startTestDesktop } from '../testing/sync-fixture';
 import { waitUntil } from '../testing/wait-until';
 
@@ -70,6 +71,28 @@ it('removes the phone when pair_decline crosses pair_confirm', async () => {
     await expect(channel.receiveMessage()).rejects.toThrow(ConnectionLostError);
 
     expect(desktop.context.phones.listPhones()).toEqual([]);
+});
+
+it('removes the phone when pair_decline follows the hellos', async () => {
+    const desktop = await startTestDesktop();
+    const channel = await connectAdmittedPhone(desktop);
+
+    await channel.sendMessage({ type: 'pair_decline' });
+    await expect(channel.receiveMessage()).rejects.toThrow(ConnectionLostError);
+
+    expect(desktop.context.phones.listPhones()).toEqual([]);
+});
+
+it('answers a first message that arrives 15 s after the handshake', async () => {
+    const { desktop, clock } = await startDesktopWithClock();
+    const timerSpy = jest.spyOn(clock, 'startTimer');
+    const channel = await connectScriptedPhone(desktop.address);
+    await waitUntil(() => timerSpy.mock.calls.some(([delayMs]) => delayMs === PING_INTERVAL_MS));
+
+    clock.advance(15_000);
+    await channel.sendMessage(HELLO);
+
+    expect((await channel.receiveMessage()).type).toBe('not_paired');
 });
 
 it('refuses a confirmation after 120 s', async () => {

@@ -1,5 +1,5 @@
-import { constants, existsSync } from 'node:fs';
-import { mkdir, open, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
+import { constants, existsSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { mkdir, open, rm, type FileHandle } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 const PARTIAL_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -50,10 +50,11 @@ export class PartialFile {
     }
 }
 
-export async function deleteExpiredPartials(partialDirectory: string, nowEpochMs: number): Promise<void> {
+export function deleteExpiredPartials(partialDirectory: string, nowEpochMs: number): void {
     if (!existsSync(partialDirectory)) return;
-    for (const fileName of await readdir(partialDirectory)) {
+    for (const fileName of readdirSync(partialDirectory)) {
         const path = join(partialDirectory, fileName);
-        if (nowEpochMs - (await stat(path)).mtimeMs > PARTIAL_LIFETIME_MS) await rm(path);
+        const stats = statSync(path, { throwIfNoEntry: false });
+        if (stats && nowEpochMs - stats.mtimeMs > PARTIAL_LIFETIME_MS) rmSync(path);
     }
 }

@@ -46,6 +46,7 @@ export class PhoneSession {
             case 'chunk':
                 return this.audioReceiver.handleChunk(message);
             case 'update':
+                this.audioReceiver.updateOffer(message);
                 archive.updateMetadata({ phoneId, recordingId: message.recordingId }, message.revision, message.metadata);
                 return this.channel.sendMessage({ type: 'update_ack', recordingId: message.recordingId, revision: message.revision });
             case 'result_ack':
@@ -55,6 +56,7 @@ export class PhoneSession {
                 return this.channel.sendMessage({ type: 'verify_result', recordingId: message.recordingId, sha256 });
             }
             case 'unpair':
+            case 'pair_decline':
                 phones.removePhone(phoneId);
                 return this.channel.close();
             default:

@@ -24,7 +24,8 @@ export interface ArchivedRecording extends RecordingKey {
 
 export function formatTranscriptLines({ segments }: RecordingMetadata): string[] {
     return segments.map(
-        segment => `[${formatMinutesAndSeconds(segment.startMs)}] ${segment.speaker ?? segment.speakerKey ?? 'Speaker'}: ${segment.text}`,
+        segment =>
+            `[${formatMinutesAndSeconds(segment.startMs ?? 0)}] ${segment.speaker ?? segment.speakerKey ?? 'Speaker'}: ${segment.text}`,
     );
 }
 
@@ -64,9 +65,11 @@ export class RecordingArchive {
         return recording ? computeFileSha256(this.getAudioPath(recording)) : null;
     }
 
-    /** Moves the file at sourcePath into the archive, replacing an earlier copy and keeping its result. */
+    /** Moves the file at sourcePath into the archive, replacing an earlier copy but keeping its result and any newer metadata. */
     addRecording(recording: ArchivedRecording, sourcePath: string): void {
-        this.saveRecording({ ...this.findRecording(recording), ...recording });
+        const previous = this.findRecording(recording);
+        const { revision, metadata } = previous && previous.revision > recording.revision ? previous : recording;
+        this.saveRecording({ ...recording, revision, metadata, result: previous?.result });
         renameSync(sourcePath, this.getAudioPath(recording));
         syncDirectory(this.getDirectory(recording));
     }

@@ -46,7 +46,7 @@ export async function startDesktop(options: DesktopOptions): Promise<Desktop> {
         ackDelayMs,
         transferCondition: 'normal',
     };
-    await deleteExpiredPartials(context.partialDirectory, clock.getEpochMs());
+    deleteExpiredPartials(context.partialDirectory, clock.getEpochMs());
     const server = createServer({ noDelay: true }).listen(port, host);
     await once(server, 'listening');
     return new Desktop(context, server);

@@ -52,6 +52,18 @@ describe('access', () => {
         await expect(rpc.writeFile('../outside.txt', 'text')).rejects.toThrow('outside rootDirectory');
     });
 
+    test("serves no file outside the phone's directory", async () => {
+        const response = await fetch(`${server.url}${FILES_PATH}/..%2Fdesktop%2Fidentity.json`);
+
+        expect(response.status).toBe(404);
+    });
+
+    test("rejects a database outside the phone's directory", async () => {
+        const { rpc } = await connectPage();
+
+        await expect(rpc.openDatabase('database', join(dataDirectory, 'outside.db'))).rejects.toThrow('outside rootDirectory');
+    });
+
     test.each(['ATTACH ? AS other', 'VACUUM INTO ?'])('rejects the statement %s', async sql => {
         const { rpc } = await connectPage();
         await rpc.openDatabase('database', 'test.db');

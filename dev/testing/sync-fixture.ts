@@ -99,6 +99,11 @@ export async function addSyncedRecording(app: TestApp, fixture: RecordingFixture
     return app.getRecording(id);
 }
 
+/** Items are sent in order, so a recording that was wrongly queued earlier arrives before this one. */
+export function syncSentinel(app: TestApp): Promise<Recording> {
+    return addSyncedRecording(app, { title: 'Sentinel' });
+}
+
 /** Adds a recording and resolves when its transfer has stalled after the first chunk. */
 export async function addStalledRecording(app: TestApp, desktop: Desktop): Promise<Recording> {
     desktop.context.transferCondition = 'stall-halfway';

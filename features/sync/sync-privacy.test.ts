@@ -12,6 +12,7 @@ import {
     pairDesktop,
     readPhoneAudio,
     startTestDesktop,
+    syncSentinel,
     waitForItem,
 } from '~/dev/testing/sync-fixture';
 import { createNoise } from '~/dev/testing/synthetic-audio';
@@ -19,13 +20,8 @@ import { waitUntil } from '~/dev/testing/wait-until';
 import { ConnectionLostError } from '~/protocol/errors';
 import { recordingsRemoved } from '~/store/recordings-removed';
 import { recordingUpdated } from '~/store/recordings-slice';
-import { settingsChanged } from '~/store/settings-slice';
+import { selectPendingItems } from './sync-selectors';
 import { readRecordingMetadata } from './transfer/recording-metadata';
-
-/** Items are sent in order, so a recording that was wrongly queued earlier arrives before this one. */
-function syncSentinel(app) {
-    return addSyncedRecording(app, { title: 'Sentinel' });
-}
 
 it('shows a proxy no title, transcript, audio, result, name or static key', async () => {
     const desktop = await startTestDesktop();
@@ -80,9 +76,9 @@ it.each([
     const recording = await addStalledRecording(app, desktop);
 
     app.store.dispatch(createAction(recording.id));
-    expect(listItems(app)).toEqual([]);
-    await app.addRecording({ title: 'Sentinel' });
-    await waitForItem(app, { state: 'sending' });
+    expect(selectPendingItems(app.store.getState())).toEqual([]);
+    const sentinel = await app.addRecording({ title: 'Sentinel' });
+    await waitForItem(app, { recordingId: sentinel.id, state: 'sending' });
     desktop.context.transferCondition = 'normal';
     await waitForItem(app, { state: 'done' });
 
@@ -132,59 +128,35 @@ it('does not send the note', async () => {
     expect(JSON.stringify(await readRecordingMetadata(app, recording))).not.toContain('Off the record');
 });
 
-describe('a recording made before the pairing', () => {
-    async function pairAfterRecording() {
-        const desktop = await startTestDesktop();
-        const app = await createSyncApp();
-        const recording = await app.addRecording({ title: 'Earlier' });
-        app.platform.clock.advance(1);
-        return { app, desktop, recording, deviceId: await pairDesktop(app, desktop) };
-    }
-
-    it('is not sent automatically or by Sync now', async () => {
-        const { app, desktop } = await pairAfterRecording();
-
-        await app.restart();
-        app.sync.syncNewRecordings();
-        await syncSentinel(app);
-
-        expect(listArchivedTitles(desktop)).toEqual(['Sentinel']);
-    });
-
-    it('is sent on request', async () => {
-        const { app, desktop, recording, deviceId } = await pairAfterRecording();
-
-        app.sync.queue.enqueueRecordings([recording.id], deviceId);
-        await waitForItem(app, { state: 'done' });
-
-        expect(listArchivedTitles(desktop)).toEqual(['Earlier']);
-    });
-});
-
-describe('a recording made while automatic sync is off', () => {
-    async function recordWithoutAutoSync() {
+describe('a queued recording that became local-only without a commit', () => {
+    async function setUncommittedLocalOnly() {
         const { app, desktop } = await createPairedApp();
-        app.store.dispatch(settingsChanged({ isAutoSyncEnabled: false }));
-        await app.addRecording({ title: 'Manual' });
-        return { app, desktop };
+        app.platform.lifecycle.setForeground(false);
+        const { id } = await app.addRecording({ title: 'Private' });
+        await app.persistence.waitForCommit();
+        app.platform.sqlite.writeError = new Error('SQLITE_IOERR');
+        app.store.dispatch(recordingUpdated({ id, changes: { isLocalOnly: true } }));
+        await waitUntil(() => app.store.getState().app.hasCommitFailed);
+        return { app, desktop, id };
     }
 
-    it('is not sent when automatic sync is turned on again', async () => {
-        const { app, desktop } = await recordWithoutAutoSync();
+    it('is not sent after a crash', async () => {
+        const { app, desktop } = await setUncommittedLocalOnly();
 
-        await app.restart({ settings: { isAutoSyncEnabled: true } });
         await app.restart();
         await syncSentinel(app);
 
         expect(listArchivedTitles(desktop)).toEqual(['Sentinel']);
     });
 
-    it('is sent by Sync now', async () => {
-        const { app, desktop } = await recordWithoutAutoSync();
+    it('is sent after a crash when syncing was allowed again', async () => {
+        const { app, desktop, id } = await setUncommittedLocalOnly();
+        app.store.dispatch(recordingUpdated({ id, changes: { isLocalOnly: false } }));
+        await expect(app.persistence.waitForCommit()).rejects.toThrow();
 
-        app.sync.syncNewRecordings();
-        await waitForItem(app, { state: 'done' });
+        await app.restart();
+        await syncSentinel(app);
 
-        expect(listArchivedTitles(desktop)).toEqual(['Manual']);
+        expect(listArchivedTitles(desktop)).toEqual(['Private', 'Sentinel']);
     });
 });

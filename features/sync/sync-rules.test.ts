@@ -1,5 +1,5 @@
 import { createRecording } from '~/data/tables/recordings';
-import { canRemoveAudio, deriveSyncState, isUpdateDue } from './sync-rules';
+import { canRemoveAudio, deriveSyncState, isItemPending } from './sync-rules';
 
 const recording = createRecording({
     id: 'id',
@@ -32,6 +32,6 @@ it.each([
 it.each([
     ['running', false],
     ['done', true],
-])('with a %s transcription, isUpdateDue is %s', (transcriptState, expected) => {
-    expect(isUpdateDue({ state: 'done', syncedRevision: 0 }, { ...recording, transcriptState })).toBe(expected);
+])('with a %s transcription, isItemPending of an edited recording is %s', (transcriptState, expected) => {
+    expect(isItemPending({ state: 'done', syncedRevision: 0 }, { ...recording, transcriptState })).toBe(expected);
 });

@@ -23,13 +23,13 @@ export function canRemoveAudio(recording: Recording | undefined): boolean {
 }
 
 /** An update is a full snapshot, so it waits for a running transcription, which changes the revision with every window. */
-export function isUpdateDue(item: SyncItem, recording: Recording): boolean {
-    return (
-        item.state === 'done' &&
-        item.syncedRevision < recording.revision &&
-        isSyncAllowed(recording) &&
-        recording.transcriptState !== 'running'
-    );
+function isUpdateDue(item: SyncItem, recording: Recording): boolean {
+    return item.syncedRevision < recording.revision && recording.transcriptState !== 'running';
+}
+
+/** True when the item has audio or an update that may be sent. */
+export function isItemPending(item: SyncItem, recording: Recording): boolean {
+    return isSyncAllowed(recording) && (item.state !== 'done' || isUpdateDue(item, recording));
 }
 
 /** Returns null unless the item has failed and has an automatic retry left. */

@@ -7,7 +7,7 @@ import { selectLibraryRecordings } from '~/store/recordings-slice';
 import type { RootState } from '~/store/store';
 import { selectAllSyncItems, selectSyncItem } from '~/store/sync-items-slice';
 import type { NearbyDesktop } from '~/store/sync-slice';
-import { canRemoveAudio, canSendAudio, isUpdateDue } from './sync-rules';
+import { canRemoveAudio, canSendAudio, isItemPending } from './sync-rules';
 
 const QUEUE_ORDER: SyncItem['state'][] = ['sending', 'failed', 'queued', 'done'];
 
@@ -37,7 +37,7 @@ export const selectPendingItems = createSelector(
     [selectAllSyncItems, selectTrustedDevices, (state: RootState) => state.recordings.entities],
     (items, devices, recordingsById) => {
         const pendingItems = items
-            .filter(item => item.state !== 'done' || isUpdateDue(item, recordingsById[item.recordingId]))
+            .filter(item => isItemPending(item, recordingsById[item.recordingId]))
             .filter(item => devices.some(device => device.id === item.deviceId));
         return sortBy(pendingItems, [item => QUEUE_ORDER.indexOf(item.state)]);
     },

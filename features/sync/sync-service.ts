@@ -7,6 +7,7 @@ import { DiscoveryMonitor } from './connection/discovery-monitor';
 import { NativeQueueLease } from './connection/native-queue-lease';
 import { SessionPool } from './connection/session-pool';
 import { SyncIdentity } from './connection/sync-identity';
+import { restoreLocalOnlyChoices } from './local-only-journal';
 import { InvitationList } from './pairing/invitation-list';
 import { PairingController } from './pairing/pairing-controller';
 import { ResultReceiver } from './results/result-receiver';
@@ -64,7 +65,8 @@ export class SyncService {
         watchLibrary(core, this.queue, this.worker);
     }
 
-    start(): void {
+    async start(): Promise<void> {
+        await restoreLocalOnlyChoices(this.core);
         const unverifiedDevices = selectAllPairedDevices(this.core.store.getState()).filter(device => !device.isCodeVerified);
         for (const device of unverifiedDevices) this.unpairDevice(device.id);
         this.queue.start();
@@ -85,6 +87,7 @@ export class SyncService {
             );
         }
         this.queue.retryItems(() => true);
+        this.queue.markPendingItemsRequested();
     }
 
     unpairDevice(deviceId: string): void {

@@ -6,8 +6,9 @@ import { selectTrustedDevices } from '~/store/paired-devices-slice';
 import type { RootState } from '~/store/store';
 import { selectSyncItem } from '~/store/sync-items-slice';
 import { watchState } from '~/store/watch-state';
+import { journalLocalOnlyChoice } from './local-only-journal';
 import { reapplySpeakerTurns } from './results/apply-result';
-import { canSendAudio, isUpdateDue } from './sync-rules';
+import { canSendAudio, isItemPending } from './sync-rules';
 import { selectRecordingItems } from './sync-selectors';
 import type { SyncQueue } from './transfer/sync-queue';
 import type { SyncWorker } from './transfer/sync-worker';
@@ -23,39 +24,56 @@ function listRecordingChanges({ recordings }: RootState, previousState: RootStat
     return changedIds.map(id => ({ recording: recordings.entities[id], previous: previousById[id] }));
 }
 
+/** A recording that returns from Recently deleted is not new: it resumes only the items that it had. */
+function isNewlySendable({ recording, previous }: RecordingChange): boolean {
+    const wasDeleted = previous !== undefined && previous.deletedAt !== null;
+    return canSendAudio(recording) && !canSendAudio(previous) && !wasDeleted;
+}
+
 /** Takes the desktops from previousState, which has none when the library is loaded. */
 function enqueueNewRecordings(queue: SyncQueue, changes: RecordingChange[], previousState: RootState): void {
     if (!previousState.settings.isAutoSyncEnabled) return;
     const restoredIds = new Set(previousState.imports.restoringRecordingIds);
     const recordings = changes
-        .filter(({ recording, previous }) => canSendAudio(recording) && !canSendAudio(previous) && !restoredIds.has(recording.id))
+        .filter(change => isNewlySendable(change) && !restoredIds.has(change.recording.id))
         .map(change => change.recording);
     for (const device of selectTrustedDevices(previousState)) {
         const recordingIds = recordings
             .filter(({ id, createdAt }) => createdAt >= device.pairedAt && !selectSyncItem(previousState, getSyncRowId(id, device.id)))
             .map(recording => recording.id);
-        if (recordingIds.length > 0) queue.enqueueRecordings(recordingIds, device.id);
+        if (recordingIds.length > 0) queue.enqueueRecordings(recordingIds, device.id, { isAutomatic: true });
     }
 }
 
 function cancelDisallowedTransfers(queue: SyncQueue, changes: RecordingChange[]): void {
-    const disallowedChanges = changes.filter(({ recording, previous }) => !canSendAudio(recording) && canSendAudio(previous));
+    const disallowedChanges = changes.filter(
+        ({ recording, previous }) => canSendAudio(previous) && (recording.isLocalOnly || recording.audioPath === null),
+    );
     const recordingIds = new Set(disallowedChanges.map(change => change.recording.id));
     if (recordingIds.size > 0) queue.removeItems(item => item.state !== 'done' && recordingIds.has(item.recordingId));
 }
 
-/** Reacts to the recordings that an action has changed. An action that changes none costs one comparison. */
+function handleRecordingUpdate(core: CoreServices, recording: Recording, previous: Recording): void {
+    // After a failed write the commit still saves the choice. A running capture journals it in its manifest.
+    if (recording.recState === 'saved' && recording.isLocalOnly !== previous.isLocalOnly)
+        journalLocalOnlyChoice(core, recording).catch(noop);
+    // After a failed read the segments keep their speakers, and the user can still assign them.
+    if (previous.transcriptState === 'running' && recording.transcriptState === 'done') reapplySpeakerTurns(core, recording.id).catch(noop);
+}
+
+/** Keeps the queue consistent with the recordings and isAutoSyncEnabled. An action that changes neither costs two comparisons. */
 export function watchLibrary(core: CoreServices, queue: SyncQueue, worker: SyncWorker): void {
     function handleStateChange(state: RootState, previousState: RootState): void {
+        if (previousState.settings.isAutoSyncEnabled && !state.settings.isAutoSyncEnabled) {
+            queue.removeItems(item => item.isAutomatic && item.state !== 'done');
+        }
         if (state.recordings === previousState.recordings) return;
         const changes = listRecordingChanges(state, previousState);
         cancelDisallowedTransfers(queue, changes);
         enqueueNewRecordings(queue, changes, previousState);
         for (const { recording, previous } of changes) {
-            if (selectRecordingItems(state, recording.id).some(item => isUpdateDue(item, recording))) worker.requestRun();
-            // After a failed read the segments keep their speakers, and the user can still assign them.
-            if (previous?.transcriptState === 'running' && recording.transcriptState === 'done')
-                reapplySpeakerTurns(core, recording.id).catch(noop);
+            if (selectRecordingItems(state, recording.id).some(item => isItemPending(item, recording))) worker.requestRun();
+            if (previous) handleRecordingUpdate(core, recording, previous);
         }
     }
 

@@ -41,6 +41,21 @@ it('finds a paired desktop at a new address while another tab is open', async ()
     expect(listDevices(app)).toMatchObject([desktop.address]);
 });
 
+it('finds a paired desktop that is advertised after eight others with its name', async () => {
+    const { app, desktop, deviceId } = await createPairedApp();
+    const [service] = desktop.advertisements.getValue();
+    const otherAddresses = await Promise.all(Array.from({ length: 8 }, () => startLoopbackServer(socket => socket.destroy())));
+    await replaceLastAddress({ app, desktop, deviceId }, otherAddresses[0]);
+
+    app.platform.discovery.setServices([...otherAddresses.map(({ port }) => ({ ...service, instanceName: `${port}`, port })), service]);
+    await waitUntil(() => {
+        if (app.platform.tcp.openSocketCount === 0) app.platform.clock.advance(30_000);
+        return app.store.getState().sync.connections[deviceId] === 'connected' || app.platform.tcp.connectionAttempts.length > 200;
+    });
+
+    expect(listDevices(app)).toMatchObject([desktop.address]);
+});
+
 it('reconnects 5 s after an idle connection drops', async () => {
     const { app, desktop, deviceId } = await createPairedApp();
     desktop.dropConnections();

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { differenceBy, noop, partition, uniqBy } from 'es-toolkit';
+import { differenceBy, noop, partition, shuffle, uniqBy } from 'es-toolkit';
 import type { PairedDevice } from '~/data/tables/sync';
 import type { CancelTimer } from '~/platform/clock';
 import type { SocketAddress } from '~/platform/network';
@@ -13,7 +13,7 @@ import { KeychainError } from './sync-identity';
 
 /** The last delay repeats. */
 const SEARCH_DELAYS_MS = [5000, 15_000, 30_000];
-/** Anyone on the network can advertise any number of addresses. */
+/** Anyone on the network can advertise any number of addresses, so each search tries a random sample. */
 const MAX_DISCOVERED_ADDRESSES = 8;
 
 interface ConnectorDependencies extends ChannelDependencies {
@@ -95,7 +95,7 @@ export class DesktopConnector {
         const [connectedDevices, missingDevices] = partition(selectTrustedDevices(state), device => sessions.hasSession(device.id));
         const desktopGroups = partition(state.sync.nearbyDesktops, desktop => missingDevices.some(device => device.name === desktop.name));
         const [namedAddresses, otherAddresses] = desktopGroups.map(desktops =>
-            desktops.flatMap(desktop => desktop.addresses).slice(0, MAX_DISCOVERED_ADDRESSES),
+            shuffle(desktops.flatMap(desktop => desktop.addresses)).slice(0, MAX_DISCOVERED_ADDRESSES),
         );
         const lastAddresses = missingDevices.map(({ host, port }) => ({ host, port }));
         return differenceBy([...namedAddresses, ...lastAddresses, ...otherAddresses], connectedDevices, formatAddress);
@@ -103,7 +103,7 @@ export class DesktopConnector {
 
     private async connectAddress(address: SocketAddress): Promise<void> {
         const isMissing = (deviceId: string): boolean => this.listMissingDevices().some(device => device.id === deviceId);
-        const desktopChannel = await openChannel(this.dependencies, address, isMissing);
+        const desktopChannel = await this.dependencies.lease.yieldWhilePending(openChannel(this.dependencies, address, isMissing));
         const isStillNeeded = isMissing(desktopChannel.deviceId) && this.dependencies.core.platform.lifecycle.isForeground();
         if (isStillNeeded) await this.dependencies.sessions.startSession(desktopChannel).started;
         else desktopChannel.channel.close();

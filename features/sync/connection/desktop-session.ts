@@ -1,9 +1,11 @@
 import { ProtocolError } from '~/protocol/errors';
 import { HANDSHAKE_TIMEOUT_MS, MAX_MESSAGE_BYTES_TO_PHONE } from '~/protocol/limits';
-import { requireMessageType, type Header, type Message, type MessageHeader } from '~/protocol/messages';
+import { requireMessageType, type Header, type Message, type MessageHeader, type MessageType } from '~/protocol/messages';
 import type { SecureChannel } from '~/protocol/secure-channel';
 import { UnpairedError } from '../sync-errors';
 import { PROGRESS_TIMEOUT_MS, REPLY_TYPES, ReplyQueue, type ReplyType } from './reply-queue';
+
+const UNPAIRING_TYPES: MessageType[] = ['unpair', 'not_paired', 'pair_decline'];
 
 /** The connection to an admitted desktop. One transfer, one update and one verification can run at a time. */
 export class DesktopSession {
@@ -66,7 +68,7 @@ export class DesktopSession {
 
     private async receiveMessage(): Promise<Message> {
         const message = await this.channel.receiveMessage();
-        if (message.type === 'unpair' || message.type === 'not_paired') throw new UnpairedError(`Desktop sent ${message.type}`);
+        if (UNPAIRING_TYPES.includes(message.type)) throw new UnpairedError(`Desktop sent ${message.type}`);
         return message;
     }
 

@@ -8,6 +8,7 @@ import {
     listItems,
     pairDesktop,
     startTestDesktop,
+    waitForConnection,
     waitForItem,
 } from '~/dev/testing/sync-fixture';
 import { waitUntil } from '~/dev/testing/wait-until';
@@ -41,6 +42,19 @@ it('releases the mutex while the connection is idle', async () => {
     await app.nativeQueueMutex.waitForUnlock();
 
     expect(app.platform.tcp.openSocketCount).toBe(1);
+});
+
+it('releases the mutex after 1 s of connecting to an absent desktop', async () => {
+    const { app, desktop, deviceId } = await createPairedApp();
+    const connectSpy = jest.spyOn(app.platform.tcp, 'openConnection').mockReturnValue(new Promise(() => {}));
+    desktop.dropConnections();
+    await waitForConnection(app, deviceId, 'away');
+    app.sync.syncNewRecordings();
+    await waitUntil(() => connectSpy.mock.calls.length > 0);
+
+    app.platform.clock.advance(1000);
+
+    expect(app.nativeQueueMutex.isLocked()).toBe(false);
 });
 
 it('writes nothing during an inference', async () => {

@@ -5,6 +5,8 @@ import type { Clock } from '~/platform/clock';
 export const TIME_SLICE_MS = 10_000;
 /** A ping starts waiting within PING_INTERVAL_MS of an inference, so this elapses before either side's RECEIVE_TIMEOUT_MS. */
 export const LONG_WAIT_MS = 8000;
+/** A desktop on the local network answers sooner. An absent one takes the whole connect timeout, at every search. */
+const MAX_IDLE_HOLD_MS = 1000;
 
 /** Holds nativeQueueMutex while any sync operation runs. Sync operations share the lease and do not block each other. */
 export class NativeQueueLease {
@@ -33,6 +35,21 @@ export class NativeQueueLease {
         if (this.clock.getMonotonicMs() - this.sliceStartMs < TIME_SLICE_MS) return;
         this.removeHolder();
         await this.addHolder();
+    }
+
+    /** Lets inferences run once operation has been pending for MAX_IDLE_HOLD_MS. Call inside runWithLease. */
+    async yieldWhilePending<Result>(operation: Promise<Result>): Promise<Result> {
+        let hasYielded = false;
+        const cancelTimer = this.clock.startTimer(MAX_IDLE_HOLD_MS, () => {
+            hasYielded = true;
+            this.removeHolder();
+        });
+        try {
+            return await operation;
+        } finally {
+            cancelTimer();
+            if (hasYielded) await this.addHolder();
+        }
     }
 
     private addHolder(): Promise<void> {

@@ -88,6 +88,14 @@ it('unpairs on both devices when the phone declines after admission', async () =
     await waitUntil(() => desktop.context.phones.listPhones().length === 0);
 });
 
+it('reports a pair_decline after admission as declined', async () => {
+    const { app, channel } = await createUnverifiedSession();
+
+    await channel.sendMessage({ type: 'pair_decline' });
+
+    expect((await waitForPairing(app, 'failed')).failure).toBe('declined');
+});
+
 it('expires after 120 s on a connection that stays open', async () => {
     const { app, channel } = await createUnverifiedSession();
     const timerSpy = jest.spyOn(app.platform.clock, 'startTimer');

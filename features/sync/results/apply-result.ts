@@ -12,7 +12,7 @@ function findSavedResult({ store }: CoreServices, device: PairedDevice, recordin
 }
 
 function buildResultRow(core: CoreServices, device: PairedDevice, message: Header<'result'>): DesktopResult {
-    const { recordingId, revision, speakerTurns = [] } = message;
+    const { recordingId, revision } = message;
     const actionItems = uniq(message.actionItems.map(actionItem => actionItem.trim())).filter(actionItem => actionItem !== '');
     return {
         id: getSyncRowId(recordingId, device.id),
@@ -21,14 +21,17 @@ function buildResultRow(core: CoreServices, device: PairedDevice, message: Heade
         actionItems,
         completedActionItems: intersection(findSavedResult(core, device, recordingId)?.completedActionItems ?? [], actionItems),
         speakers: pickBy(message.speakers, name => name.trim() !== '') as Record<string, string>,
-        speakerTurns,
+        speakerTurns: message.speakerTurns ?? [],
         deviceName: device.name,
         revision,
         receivedAt: core.platform.clock.getEpochMs(),
     };
 }
 
-/** Discards a result for an unknown recording, and one whose revision has already been applied. */
+/**
+ * Discards a result for an unknown recording, and one whose revision has already been applied.
+ * Speaker names and turns that repeat the saved result are skipped, because the user may have corrected them since.
+ */
 export async function applyResult(core: CoreServices, device: PairedDevice, message: Header<'result'>): Promise<void> {
     const { store, transcripts } = core;
     const { recordingId, speakerTurns } = message;
@@ -36,11 +39,14 @@ export async function applyResult(core: CoreServices, device: PairedDevice, mess
     const isKnownRecording = Object.hasOwn(store.getState().recordings.entities, recordingId);
     if (!isKnownRecording || (savedResult && savedResult.revision >= message.revision)) return;
 
-    if (speakerTurns?.length) await transcripts.updateSegments(recordingId, segments => applySpeakerTurns(segments, speakerTurns));
+    if (speakerTurns?.length && !isEqual(speakerTurns, savedResult?.speakerTurns)) {
+        await transcripts.updateSegments(recordingId, segments => applySpeakerTurns(segments, speakerTurns));
+    }
     const recording = selectRecording(store.getState(), recordingId);
     if (!recording) return;
     const result = buildResultRow(core, device, message);
-    const speakerNames = { ...recording.speakerNames, ...result.speakers };
+    const changedNames = Object.entries(result.speakers).filter(([speakerKey, name]) => name !== savedResult?.speakers[speakerKey]);
+    const speakerNames = { ...recording.speakerNames, ...Object.fromEntries(changedNames) };
     store.dispatch(desktopResultSaved(result));
     // An equal copy would increment the recording's revision and send a needless update.
     if (!isEqual(speakerNames, recording.speakerNames)) store.dispatch(recordingUpdated({ id: recordingId, changes: { speakerNames } }));

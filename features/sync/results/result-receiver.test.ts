@@ -80,6 +80,26 @@ it('acknowledges a duplicate without undoing a later rename', async () => {
     expect(app.getRecording(recordingId).speakerNames).toEqual({ S1: 'Skipper' });
 });
 
+it('applies only the speaker names that a newer revision changes', async () => {
+    const { app, channel, recordingId } = await createSessionWithRecording();
+    await sendResult(channel, recordingId);
+    app.store.dispatch(recordingUpdated({ id: recordingId, changes: { speakerNames: { S1: 'Skipper' } } }));
+
+    await sendResult(channel, recordingId, { revision: 2, speakers: { ...RESULT.speakers, S2: 'Ada' } });
+
+    expect(app.getRecording(recordingId).speakerNames).toEqual({ S1: 'Skipper', S2: 'Ada' });
+});
+
+it('keeps a reassigned segment when a newer revision repeats the speaker turns', async () => {
+    const { app, channel, recordingId } = await createSessionWithRecording();
+    await sendResult(channel, recordingId, { speakerTurns: [SECOND_SEGMENT_TURN] });
+    await app.transcripts.updateSegments(recordingId, ([first, second]) => [first, { ...second, speakerKey: 'S3' }]);
+
+    await sendResult(channel, recordingId, { revision: 2, speakerTurns: [SECOND_SEGMENT_TURN] });
+
+    expect(await app.transcripts.readSegments(recordingId)).toMatchObject([{ speakerKey: 'S1' }, { speakerKey: 'S3' }]);
+});
+
 it('keeps the checked action items that a newer revision still has', async () => {
     const { app, channel, recordingId } = await createSessionWithRecording();
     await sendResult(channel, recordingId);

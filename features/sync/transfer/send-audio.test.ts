@@ -28,6 +28,33 @@ it('keeps at most four chunks unacknowledged', async () => {
     expect((await receiveMessage(channel, 'chunk')).offset).toBe(4 * CHUNK_BYTES);
 });
 
+it('accepts one ack for several chunks', async () => {
+    const { channel, recordingId } = await acceptOffer({ audio: new Float32Array(16 * SIX_CHUNK_DURATION_MS) });
+    for (let index = 0; index < 4; index++) await receiveMessage(channel, 'chunk');
+
+    await channel.sendMessage({ type: 'ack', recordingId, offset: 2 * CHUNK_BYTES });
+
+    expect((await receiveMessage(channel, 'chunk')).offset).toBe(4 * CHUNK_BYTES);
+    expect((await receiveMessage(channel, 'chunk')).offset).toBe(5 * CHUNK_BYTES);
+});
+
+it('discards the cached digest after an unknown error code', async () => {
+    const { app, channel, recordingId } = await acceptOffer();
+
+    await channel.sendMessage({ type: 'error', code: 'bad_digest' });
+    await waitForItem(app, { state: 'failed' });
+
+    expect(app.getRecording(recordingId).audioSha256).toBeNull();
+});
+
+it.each(['DISK-FULL', 'no_space', 'ENOSPC'])('reports a full disk after the error code %s', async code => {
+    const { app, channel } = await acceptOffer();
+
+    await channel.sendMessage({ type: 'error', code });
+
+    expect(await waitForItem(app, { state: 'failed' })).toMatchObject({ error: 'disk-full' });
+});
+
 it('is not synced after the last ack, until complete arrives', async () => {
     const { app, channel, offer, recordingId } = await acceptOffer();
     await receiveMessage(channel, 'chunk');

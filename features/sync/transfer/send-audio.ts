@@ -38,9 +38,10 @@ async function sendChunks(transfer: AudioTransfer, replies: ReplyQueue, startOff
         }
         const reply = await (sentOffset < offer.totalBytes ? replies.receiveReply('ack') : replies.receiveReply('ack', 'complete'));
         if (reply.type === 'complete') return reply;
-        const expectedOffset = expectedOffsets.shift();
-        if (reply.offset !== expectedOffset)
-            throw new ProtocolError(`Ack offset ${reply.offset} does not match expectedOffset ${expectedOffset}`);
+        // An ack also covers the chunks before it.
+        const acknowledgedCount = expectedOffsets.indexOf(reply.offset) + 1;
+        if (acknowledgedCount === 0) throw new ProtocolError(`Ack offset ${reply.offset} is not in expectedOffsets [${expectedOffsets}]`);
+        expectedOffsets.splice(0, acknowledgedCount);
         onProgress(reply.offset);
     }
 }

@@ -5,9 +5,9 @@ import type { CoreServices } from '~/features/core-services';
 import { recordingsUpdated, selectRecording } from '~/store/recordings-slice';
 import { selectAllSyncItems, selectSyncItem, syncItemsRemoved, syncItemsSaved } from '~/store/sync-items-slice';
 import { canSendAudio, deriveSyncState, getRetryDelayMs } from '../sync-rules';
-import { selectRecordingItems } from '../sync-selectors';
+import { selectPendingItems, selectRecordingItems } from '../sync-selectors';
 
-function createSyncItem({ id: recordingId, audioBytes }: Recording, deviceId: string): SyncItem {
+function createSyncItem({ id: recordingId, audioBytes }: Recording, deviceId: string, isAutomatic: boolean): SyncItem {
     const id = getSyncRowId(recordingId, deviceId);
     return {
         id,
@@ -19,6 +19,7 @@ function createSyncItem({ id: recordingId, audioBytes }: Recording, deviceId: st
         error: null,
         attempts: 0,
         syncedRevision: 0,
+        isAutomatic,
     };
 }
 
@@ -36,18 +37,24 @@ export class SyncQueue {
     }
 
     /** Queues the recordings that may be sent, with a full set of attempts. */
-    enqueueRecordings(recordingIds: string[], deviceId: string): void {
+    enqueueRecordings(recordingIds: string[], deviceId: string, { isAutomatic = false } = {}): void {
         const state = this.core.store.getState();
         const recordings = recordingIds.flatMap(recordingId => selectRecording(state, recordingId) ?? []).filter(canSendAudio);
-        this.saveItems(recordings.map(recording => createSyncItem(recording, deviceId)));
+        this.saveItems(recordings.map(recording => createSyncItem(recording, deviceId, isAutomatic)));
         this.onItemsQueued();
     }
 
     /** Queues the matching failed items, with a full set of attempts. */
     retryItems(isMatch: (item: SyncItem) => boolean): void {
         const items = this.listItems(item => item.state === 'failed' && isMatch(item));
-        this.saveItems(items.map(item => ({ ...item, state: 'queued', error: null, attempts: 0 })));
+        this.saveItems(items.map(item => ({ ...item, state: 'queued', error: null, attempts: 0, isAutomatic: false })));
         this.onItemsQueued();
+    }
+
+    /** Keeps the pending transfers in the queue when automatic sync is turned off later. */
+    markPendingItemsRequested(): void {
+        const items = selectPendingItems(this.core.store.getState()).filter(item => item.isAutomatic);
+        this.saveItems(items.map(item => ({ ...item, isAutomatic: false })));
     }
 
     /** Does nothing when the item no longer exists. */

@@ -4,7 +4,6 @@ import type { AppStore } from '~/store/store';
 import type { DesktopConnector } from '../connection/desktop-connector';
 import type { NativeQueueLease } from '../connection/native-queue-lease';
 import type { SessionPool } from '../connection/session-pool';
-import { isSyncAllowed } from '../sync-rules';
 import { selectPendingItems } from '../sync-selectors';
 import type { ItemSender, SendJob } from './item-sender';
 
@@ -60,6 +59,6 @@ export class SyncWorker {
     private createJob(item: SyncItem): SendJob | null {
         const recording = selectRecording(this.dependencies.store.getState(), item.recordingId);
         const session = this.dependencies.sessions.getTrustedSession(item.deviceId);
-        return item.state !== 'failed' && session && recording && isSyncAllowed(recording) ? { item, recording, session } : null;
+        return item.state !== 'failed' && session && recording ? { item, recording, session } : null;
     }
 }
