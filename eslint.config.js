@@ -1,8 +1,10 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
+const phoneRules = require('./eslint.phone.config');
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'e2e/**'];
+const APP_CODE = { files: ['**/*.ts', '**/*.tsx'], ignores: ['dev/**', 'scripts/**', '*.config.ts', ...TEST_FILES] };
 
 /** A layer imports only from the layers after it. */
 const LAYERS = ['dev', 'app', 'bootstrap', 'features', 'store', 'data', 'platform'];
@@ -48,5 +50,6 @@ module.exports = defineConfig([
     },
     { files: ['platform/phone/**', 'plugins/**', 'dev/**'], rules: { 'no-restricted-imports': ['error', { paths: [lucideBarrel] }] } },
     // System logs are readable outside the app, and an error message can contain a title or a transcript.
-    { files: ['**/*.ts', '**/*.tsx'], ignores: ['dev/**', 'scripts/**', ...TEST_FILES], rules: { 'no-console': 'error' } },
+    { ...APP_CODE, rules: { 'no-console': 'error' } },
+    { ...APP_CODE, rules: phoneRules },
 ]);
