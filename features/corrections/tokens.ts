@@ -9,7 +9,8 @@ export interface Token extends TextRange {
 }
 
 const LETTER_RUN_OR_SYMBOL = /([\p{L}\p{N}][\p{L}\p{N}\p{M}\u200c\u200d]*)|\S/gu;
-const CHARACTER_WITH_MARKS = /.\p{M}*/gu;
+/** Includes the subscript consonants of Myanmar and Khmer, which Android cannot shape in a text span of their own. */
+const CHARACTER_WITH_MARKS = /.(?:\u1039\p{L}|\u17d2\p{L}|\p{M})*/gu;
 
 /** French and Italian articles and conjunctions that attach to the next word: l'Anne, dell'Aquila. */
 const ELIDED_PREFIX = /^(?:[cdjlmnst]|qu|un|(?:a|da|de|ne|su)ll)$/;
