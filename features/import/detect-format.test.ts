@@ -1,3 +1,4 @@
+import { readSampleFile } from '~/dev/samples/sample-files';
 import { createAdtsStream, createId3Tag } from '~/dev/testing/adts-fixtures';
 import { createTestPlatform } from '~/dev/testing/create-test-platform';
 import { detectFormat } from './detect-format';
@@ -31,6 +32,10 @@ test.each([
 
 test('detects an MP3 stream that starts inside a frame', async () => {
     expect(await detectContent(toBytes(MP3_FRAMES.slice(100)))).toBe('mp3');
+});
+
+test('detects an ADTS stream that starts inside a frame', async () => {
+    expect(await detectContent((await readSampleFile('headset.aac')).subarray(100))).toBe('adts');
 });
 
 test('detects ADTS after an ID3 tag with large cover art', async () => {
