@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { readLibrary } from '~/data/library-queries';
 import { NewerSchemaError } from '~/data/migrations/run-migrations';
 import { TEMPORARY_DIRECTORY } from '~/data/paths';
+import { replayImportJournal } from '~/features/import/import-journal';
 import type { Services } from '~/features/services-context';
 import { appStateChanged } from '~/store/app-slice';
 import { libraryLoaded } from '~/store/library-loaded';
@@ -22,6 +23,7 @@ function listStartupSteps(services: StartupServices): StartupStep[] {
         () => services.appLock.start(),
         // Capture recovery adopts every unknown audio file, so nothing else may add or delete one until it has finished.
         () => services.backup.start(),
+        () => replayImportJournal(services),
         () => services.capture.start(),
         () => services.deletion.start(),
         () => services.playback.start(),

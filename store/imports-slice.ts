@@ -9,6 +9,8 @@ export interface ImportItem {
     file: ExternalFile;
     /** True for a file from another app, false for one from the picker. */
     isShared: boolean;
+    /** The transcription language when the file was queued. The user can change the setting for the next batch meanwhile. */
+    language: string;
 }
 
 export interface ImportRejection extends ImportItem {
@@ -45,6 +47,10 @@ export const importsSlice = createSlice({
             state.pendingItems = state.pendingItems.filter(item => item.id !== itemId);
             state.finishedCount = state.pendingItems.length > 0 ? state.finishedCount + 1 : 0;
         },
+        importsCancelled(state) {
+            state.pendingItems = [];
+            state.finishedCount = 0;
+        },
         importRejectionsDismissed(state, { payload: itemIds }: PayloadAction<string[]>) {
             state.rejections = state.rejections.filter(rejection => !itemIds.includes(rejection.id));
         },
@@ -54,5 +60,5 @@ export const importsSlice = createSlice({
     },
 });
 
-export const { importsQueued, importRejected, importFinished, importRejectionsDismissed, restoringRecordingsChanged } =
+export const { importsQueued, importRejected, importFinished, importsCancelled, importRejectionsDismissed, restoringRecordingsChanged } =
     importsSlice.actions;

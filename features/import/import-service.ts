@@ -6,11 +6,14 @@ import {
     importFinished,
     importRejected,
     importRejectionsDismissed,
+    importsCancelled,
     importsQueued,
     type ImportItem,
     type ImportRejection,
 } from '~/store/imports-slice';
+import { selectTranscriptLanguage } from '~/store/settings-slice';
 import type { RootState } from '~/store/store';
+import { watchState } from '~/store/watch-state';
 import type { CoreServices } from '../core-services';
 import { createRejection, isRetryable } from './import-error';
 import { commitImport, importFile } from './import-file';
@@ -20,9 +23,15 @@ function selectOpenItems({ imports }: RootState): ImportItem[] {
     return [...imports.pendingItems, ...imports.rejections.filter(isRetryable)];
 }
 
+function selectIsImporting({ imports }: RootState): boolean {
+    return imports.pendingItems.length > 0;
+}
+
 /** Imports files one at a time, and reports progress and rejections through the store. No method rejects. */
 export class ImportService {
-    private readonly importMutex = new Mutex();
+    private importMutex = new Mutex();
+    private abortController = new AbortController();
+    private releaseWakeLock = noop;
     private readonly pickerMutex = new Mutex();
     private readonly shareTargetMutex = new Mutex();
     /** The shared files that have been queued since the share target was last cleared. */
@@ -32,8 +41,14 @@ export class ImportService {
 
     /** Imports shared-in files now and on every return to the foreground. */
     start(): void {
+        const { platform, store } = this.core;
+        // iOS suspends the app, and the import with it, when the screen locks.
+        watchState(store, selectIsImporting, isImporting => {
+            if (isImporting) this.releaseWakeLock = platform.systemUi.keepScreenAwake();
+            else this.releaseWakeLock();
+        });
         void this.processShareTarget();
-        this.core.platform.lifecycle.subscribeToForeground(isForeground => {
+        platform.lifecycle.subscribeToForeground(isForeground => {
             if (isForeground) void this.processShareTarget();
         });
     }
@@ -48,8 +63,21 @@ export class ImportService {
         }
     }
 
-    retryImport({ file, isShared }: ImportRejection): Promise<void> {
-        return this.importFiles([file], { isShared });
+    retryImport({ file, isShared, language }: ImportRejection): Promise<void> {
+        return this.importItems([{ id: createUuid(), file, isShared, language }]);
+    }
+
+    /** Drops every pending file. The files that are already in the library stay. */
+    cancelImports(): Promise<void> {
+        const { store } = this.core;
+        const { pendingItems } = store.getState().imports;
+        this.abortController.abort();
+        this.importMutex.cancel();
+        this.abortController = new AbortController();
+        // A native copy cannot be interrupted, and a stalled one would hold the old mutex forever.
+        this.importMutex = new Mutex();
+        store.dispatch(importsCancelled());
+        return this.releaseSources(pendingItems);
     }
 
     dismissRejections(rejections: ImportRejection[]): Promise<void> {
@@ -57,21 +85,27 @@ export class ImportService {
         return this.releaseSources(rejections.filter(isRetryable));
     }
 
-    private async importFiles(files: ExternalFile[], { isShared }: { isShared: boolean }): Promise<void> {
-        const items = files.map(file => ({ id: createUuid(), file, isShared }));
+    private importFiles(files: ExternalFile[], { isShared }: { isShared: boolean }): Promise<void> {
+        const language = selectTranscriptLanguage(this.core.store.getState());
+        return this.importItems(files.map(file => ({ id: createUuid(), file, isShared, language })));
+    }
+
+    private async importItems(items: ImportItem[]): Promise<void> {
         this.core.store.dispatch(importsQueued(items));
         await Promise.all(items.map(item => this.importItem(item)));
     }
 
     private async importItem(item: ImportItem): Promise<void> {
         const { store } = this.core;
+        const { signal } = this.abortController;
         try {
-            const recording = await this.importMutex.runExclusive(() => importFile(this.core, item.file));
+            const recording = await this.importMutex.runExclusive(() => importFile(this.core, item, signal));
             // Outside the mutex, so that a batch does not wait one commit interval per file.
             await commitImport(this.core, recording);
         } catch (error) {
-            store.dispatch(importRejected(createRejection(item, error)));
+            if (!signal.aborted) store.dispatch(importRejected(createRejection(item, error)));
         }
+        if (signal.aborted) return;
         store.dispatch(importFinished(item.id));
         if (!selectOpenItems(store.getState()).some(({ id }) => id === item.id)) await this.releaseSources([item]);
     }

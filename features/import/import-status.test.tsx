@@ -24,6 +24,14 @@ test('shows the current file and its position in the batch', async () => {
     expect(screen.getByText('First.wav')).toBeOnTheScreen();
 });
 
+test('removes the progress on Cancel', async () => {
+    app.platform.files.copyExternalFile = () => new Promise(() => {});
+    await pickFiles(createWavFile(app, 'First.wav'));
+    await pressControl('button', 'Cancel');
+
+    await waitFor(() => expect(screen.queryByText('First.wav')).not.toBeOnTheScreen());
+});
+
 test('names a rejected file and its cause until the user closes the message', async () => {
     await pickFiles(app.createExternalFile('Blank.m4a', ''));
     expect(await screen.findByRole('alert')).toHaveTextContent(/Blank\.m4a.*This file is empty/);

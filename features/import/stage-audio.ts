@@ -2,6 +2,7 @@ import { createAdtsContainer } from '~/audio/adts-container';
 import { StorageFullError, type ExternalFile, type FileStorage } from '~/platform/file-storage';
 import type { Platform } from '~/platform/platform';
 import { requireFreeBytes } from '~/utils/free-space';
+import { throwIfAborted } from '~/utils/throw-if-aborted';
 import { detectFormat } from './detect-format';
 import { ImportError } from './import-error';
 import { measureDurationMs } from './measure-duration';
@@ -43,9 +44,15 @@ async function remuxAdts(files: FileStorage, adtsPath: string, outputPath: strin
 }
 
 /** Copies file into stagingDirectory and verifies that it is playable. The caller deletes stagingDirectory. */
-export async function stageAudio({ files, decoder }: Platform, file: ExternalFile, stagingDirectory: string): Promise<StagedAudio> {
+export async function stageAudio(
+    { files, decoder }: Platform,
+    file: ExternalFile,
+    stagingDirectory: string,
+    signal: AbortSignal,
+): Promise<StagedAudio> {
     const copyPath = `${stagingDirectory}/copy`;
     await copyWithinLimits(files, file, copyPath);
+    throwIfAborted(signal);
     const format = await detectFormat(files, copyPath);
     if (format === null) throw new ImportError('unsupported');
 
@@ -54,6 +61,7 @@ export async function stageAudio({ files, decoder }: Platform, file: ExternalFil
     if (format === 'adts') await remuxAdts(files, copyPath, path);
     else await files.movePath(copyPath, path);
 
-    const durationMs = await measureDurationMs(decoder, path);
+    const durationMs = await measureDurationMs(decoder, path, signal);
+    throwIfAborted(signal);
     return { path, durationMs, sizeBytes: await getSizeBytes(files, path), sha256: await files.computeSha256(path) };
 }

@@ -18,6 +18,7 @@ const MAX_LIST_HEIGHT_RATIO = 0.3;
 
 function ProgressCard(): ReactNode {
     const { t } = useTranslation();
+    const { importer } = useServices();
     const { formatNumber } = useFormatters();
     const { pendingItems, finishedCount } = useAppSelector(state => state.imports);
     if (pendingItems.length === 0) return null;
@@ -25,19 +26,28 @@ function ProgressCard(): ReactNode {
     const totalCount = finishedCount + pendingItems.length;
     return (
         <Card className="mx-4 mb-2.5 gap-3 py-3.5">
-            <View accessible aria-live="polite" className="flex-row items-center gap-3">
-                <IconTile icon={FileInput} size={36} />
-                <View className="flex-1">
-                    <Text weight="semibold">{t('importStatus.importing')}</Text>
-                    <Text variant="caption" color="text-secondary" numberOfLines={1} ellipsizeMode="middle">
-                        {pendingItems[0].file.name}
-                    </Text>
+            <View className="flex-row items-center gap-1">
+                <View accessible aria-live="polite" className="flex-1 flex-row items-center gap-3">
+                    <IconTile icon={FileInput} size={36} />
+                    <View className="flex-1">
+                        <Text weight="semibold">{t('importStatus.importing')}</Text>
+                        <Text variant="caption" color="text-secondary" numberOfLines={1} ellipsizeMode="middle">
+                            {pendingItems[0].file.name}
+                        </Text>
+                    </View>
+                    {totalCount > 1 && (
+                        <Text variant="caption" weight="semibold" color="info" isTabular>
+                            {t('importStatus.position', { position: formatNumber(finishedCount + 1), total: formatNumber(totalCount) })}
+                        </Text>
+                    )}
                 </View>
-                {totalCount > 1 && (
-                    <Text variant="caption" weight="semibold" color="info" isTabular>
-                        {t('importStatus.position', { position: formatNumber(finishedCount + 1), total: formatNumber(totalCount) })}
-                    </Text>
-                )}
+                <IconButton
+                    icon={X}
+                    variant="plain"
+                    className="-me-3"
+                    label={t('actions.cancel')}
+                    onPress={() => importer.cancelImports()}
+                />
             </View>
             <ProgressBar percent={finishedCount > 0 ? (100 * finishedCount) / totalCount : null} label={t('importStatus.importing')} />
         </Card>
