@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { addDays, getStartOfDay } from '~/utils/calendar';
-import { FALLBACK_LANGUAGE_CODE, findInterfaceLanguage } from './languages';
+import { FALLBACK_LANGUAGE_CODE, findSpokenLanguage } from './languages';
 
 /** Formats values for one interface language. Timestamps are epoch milliseconds, shown in the local time zone. */
 export interface Formatters {
@@ -81,7 +81,7 @@ export function createFormatters({ language, t, uses24HourClock }: FormatterOpti
         formatShortDay: (timestamp, nowTimestamp) => formatRelativeDay(timestamp, nowTimestamp, { month: 'short', day: 'numeric' }),
         formatMonthAndDay: timestamp => formatDate(timestamp, { month: 'short', day: 'numeric' }),
         formatDateTime: timestamp => formatDate(timestamp, { year: 'numeric', month: 'short', day: 'numeric', ...timeOptions }),
-        formatLanguageName: languageTag => findInterfaceLanguage(languageTag)?.name ?? languageTag,
+        formatLanguageName: languageTag => findSpokenLanguage(languageTag)?.name ?? languageTag,
         formatSpeakerName(speakerKey, speakerNames) {
             if (Object.hasOwn(speakerNames, speakerKey)) return speakerNames[speakerKey];
             return t('common.speaker', { number: speakerKey.replace(/^S(?=\d+$)/, '') });

@@ -1,17 +1,23 @@
 import { getPrimarySubtag } from '~/utils/language-tag';
 import languageEntries from './languages.json';
+import spokenOnlyEntries from './spoken-only-languages.json';
 
-export interface InterfaceLanguage {
+export interface SpokenLanguage {
     code: string;
     /** The language's name in itself. */
     name: string;
     englishName: string;
     rtl: boolean;
+}
+
+export interface InterfaceLanguage extends SpokenLanguage {
     /** Tier 1 languages must be completely translated. */
     tier: number;
 }
 
 export const INTERFACE_LANGUAGES: InterfaceLanguage[] = languageEntries;
+/** Adds the languages that only a recognizer has. Their names are those of Unicode CLDR. */
+export const SPOKEN_LANGUAGES: SpokenLanguage[] = [...INTERFACE_LANGUAGES, ...spokenOnlyEntries];
 export const FALLBACK_LANGUAGE_CODE = 'en';
 
 const languagesByCode = new Map(INTERFACE_LANGUAGES.map(language => [language.code, language]));
@@ -32,6 +38,11 @@ export function resolveInterfaceLanguage(languageTags: string[]): InterfaceLangu
     return [...languageTags, FALLBACK_LANGUAGE_CODE].flatMap(tag => findInterfaceLanguage(tag) ?? [])[0];
 }
 
+export function findSpokenLanguage(languageTag: string): SpokenLanguage | undefined {
+    const subtag = getPrimarySubtag(languageTag);
+    return findInterfaceLanguage(languageTag) ?? spokenOnlyEntries.find(({ code }) => code === subtag);
+}
+
 export function isRtlLanguage(languageTag: string): boolean {
-    return findInterfaceLanguage(languageTag)?.rtl ?? false;
+    return findSpokenLanguage(languageTag)?.rtl ?? false;
 }

@@ -21,7 +21,7 @@ function getRegion(languageTag: string): string | undefined {
 }
 
 /** Returns the primary subtag, with the script for Mandarin. iOS names its Cantonese recognizer zh-HK. */
-function getSpokenLanguage(languageTag: string): string {
+function getLanguageCode(languageTag: string): string {
     const subtag = getPrimarySubtag(languageTag);
     if (subtag !== 'zh') return subtag;
     return /^zh[-_]hk$/i.test(languageTag) ? 'yue' : (findInterfaceLanguage(languageTag)?.code ?? subtag);
@@ -33,10 +33,8 @@ export function findSystemTag(language: string, systemTags: string[]): string | 
     const defaultRegion = DEFAULT_REGIONS[subtag] ?? subtag.toUpperCase();
     const region = getRegion(language) ?? defaultRegion;
     const isHongKongChinese = findInterfaceLanguage(language)?.code === 'zh-Hant' && region === 'HK';
-    const spokenLanguages = isHongKongChinese ? ['yue', 'zh-Hant'] : [getSpokenLanguage(language)];
-    const candidates = systemTags
-        .filter(tag => spokenLanguages.includes(getSpokenLanguage(tag)))
-        .map(tag => ({ tag, region: getRegion(tag) }));
+    const languageCodes = isHongKongChinese ? ['yue', 'zh-Hant'] : [getLanguageCode(language)];
+    const candidates = systemTags.filter(tag => languageCodes.includes(getLanguageCode(tag))).map(tag => ({ tag, region: getRegion(tag) }));
     return sortBy(candidates, [
         candidate => candidate.region !== region,
         candidate => candidate.region !== defaultRegion,

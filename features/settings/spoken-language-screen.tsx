@@ -7,7 +7,7 @@ import { navigateBack, StackHeader } from '~/components/layout/screen-header';
 import { CardList, type CardSection } from '~/components/ui/card-list';
 import { EmptyState } from '~/components/ui/empty-state';
 import { SearchField } from '~/components/ui/search-field';
-import type { InterfaceLanguage } from '~/i18n/languages';
+import type { SpokenLanguage } from '~/i18n/languages';
 import { useAppDispatch, useAppSelector } from '~/store/hooks';
 import { selectTranscriptLanguage, settingsChanged } from '~/store/settings-slice';
 import { SpokenLanguageRow } from '../models/components/spoken-language-row';
@@ -21,7 +21,7 @@ export function SpokenLanguageScreen(): ReactNode {
     const selectedTag = useAppSelector(selectTranscriptLanguage);
     const [query, setQuery] = useState('');
     const matches = searchLanguages(query);
-    const unfilteredSections: CardSection<InterfaceLanguage>[] = [
+    const unfilteredSections: CardSection<SpokenLanguage>[] = [
         { title: t('appLanguage.suggested'), items: listDistinctLanguages([selectedTag, ...device.getPreferredLanguages()]) },
         { title: t('appLanguage.allLanguages'), items: matches },
     ];

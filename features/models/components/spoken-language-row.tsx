@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { RadioRow } from '~/components/ui/list-row';
-import { findInterfaceLanguage, type InterfaceLanguage } from '~/i18n/languages';
+import { findSpokenLanguage, type SpokenLanguage } from '~/i18n/languages';
 import { useServices } from '../../services-context';
 import { useEngineLabel } from '../hooks/use-engine-label';
 import { getSpokenLanguageTag } from '../spoken-languages';
 
 interface SpokenLanguageRowProps {
-    language: InterfaceLanguage;
+    language: SpokenLanguage;
     selectedTag: string;
     onSelect(languageTag: string): void;
 }
@@ -20,7 +20,7 @@ export function SpokenLanguageRow({ language, selectedTag, onSelect }: SpokenLan
         <RadioRow
             title={language.name}
             description={language.name === language.englishName ? engineLabel : `${language.englishName} · ${engineLabel}`}
-            isSelected={findInterfaceLanguage(selectedTag) === language}
+            isSelected={findSpokenLanguage(selectedTag) === language}
             onPress={() => onSelect(languageTag)}
         />
     );
