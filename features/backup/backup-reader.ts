@@ -21,7 +21,7 @@ export class InvalidBackupError extends Error {
     override readonly name = 'InvalidBackupError';
 
     constructor(
-        readonly code: 'foreign' | 'damaged' | 'newer',
+        readonly code: 'foreign' | 'encrypted' | 'damaged' | 'newer',
         message: string,
         options?: ErrorOptions,
     ) {
@@ -49,6 +49,7 @@ async function readManifest(source: ZipSource, entries: ZipEntry[]): Promise<Man
     const manifestEntries = entries.filter(entry => entry.name.split(/[/\\]/).at(-1) === MANIFEST_NAME);
     if (manifestEntries.length !== 1) throw new InvalidBackupError('foreign', `Expected 1 manifest, found ${manifestEntries.length}`);
     const [entry] = manifestEntries;
+    if (entry.isEncrypted) throw new InvalidBackupError('encrypted', 'The manifest entry is encrypted');
     const bytes = await readZipEntry(source, entry, MAX_JSON_BYTES);
     if (computeCrc32(bytes) !== entry.crc32)
         throw new InvalidBackupError('damaged', `The manifest does not match its crc32 ${entry.crc32}`);

@@ -202,6 +202,22 @@ test('continues a transcription that was unfinished at the time of the backup', 
     expect(await target.transcripts.readSegments(id)).toMatchObject([{ text: 'First line' }]);
 });
 
+test('restores a complete transcript as done when its retranscription had failed', async () => {
+    await source.transcription.retranscribe(ferry.id, { language: 'sw', engine: 'system', modelId: null });
+    await waitUntil(() => source.getRecording(ferry.id).transcriptState === 'failed');
+    await transferLibrary();
+
+    expect(target.getRecording(ferry.id)).toMatchObject({ transcriptState: 'done', transcriptProgress: 100 });
+});
+
+test('omits a recording that is permanently deleted while the backup is written', async () => {
+    const backup = createLibraryBackup(source);
+    await source.deletion.deletePermanently([ferry.id]);
+    await backup;
+
+    expect(readSharedFile(source).text).not.toContain(ferry.title);
+});
+
 test('queues no restored recording for a paired desktop', async () => {
     const { app } = await createPairedApp();
     await source.addRecording({ createdAt: app.platform.clock.getEpochMs() + 1000 });

@@ -15,6 +15,7 @@ import {
 } from '~/dev/testing/transfer-fixtures';
 import { RESERVED_BYTES } from '~/utils/free-space';
 import { computeCrc32 } from '~/utils/zip/crc32';
+import { CENTRAL_HEADER } from '~/utils/zip/zip-records';
 import { recordCorrection } from '../corrections/record-correction';
 import { FORMAT_VERSION, MANIFEST_NAME, MAX_JSON_BYTES } from './backup-format';
 
@@ -35,6 +36,14 @@ beforeEach(async () => {
 function corruptArchiveAt(text) {
     const bytes = Buffer.from(readSharedFile(source).bytes);
     bytes[bytes.lastIndexOf(text)] ^= 1;
+    return bytes;
+}
+
+/** Sets the encryption flag of the manifest, which is the last entry of the central directory. */
+function markAsEncrypted() {
+    const bytes = Buffer.from(readSharedFile(source).bytes);
+    const headerOffset = bytes.lastIndexOf(MANIFEST_NAME) - CENTRAL_HEADER.byteCount;
+    bytes.set(CENTRAL_HEADER.encodeFields({ ...CENTRAL_HEADER.decodeFields(bytes, headerOffset), flags: 1 }), headerOffset);
     return bytes;
 }
 
@@ -81,6 +90,7 @@ test.each([
         () => rewriteManifest(manifest => Object.assign(manifest, { version: FORMAT_VERSION + 1, recordings: 0 })),
     ],
     ['a manifest above the size limit', 'oversized', () => zipSync({ [MANIFEST_NAME]: new Uint8Array(MAX_JSON_BYTES + 1) }, { level: 0 })],
+    ['a password-protected archive', 'encrypted', markAsEncrypted],
     ['a truncated archive', 'damaged', () => readSharedFile(source).bytes.slice(0, -100)],
     ['a changed bit in the last audio file', 'damaged', () => corruptArchiveAt('WAVE')],
     ['a changed bit in a transcript', 'damaged', () => corruptArchiveAt('Second text')],

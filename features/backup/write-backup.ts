@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import * as v from 'valibot';
 import type { Collection } from '~/data/tables/collections';
 import type { Correction } from '~/data/tables/corrections';
@@ -9,8 +9,9 @@ import { selectBookmarks } from '~/store/bookmarks-slice';
 import { selectAllCollections } from '~/store/collections-slice';
 import { selectAllCorrections } from '~/store/corrections-slice';
 import { selectDesktopResults } from '~/store/desktop-results-slice';
-import { selectLibraryRecordings } from '~/store/recordings-slice';
+import { selectLibraryRecordings, selectRecording } from '~/store/recordings-slice';
 import type { RootState } from '~/store/store';
+import { selectTranscriptionJob } from '~/store/transcription-jobs-slice';
 import { getAudioExtension } from '~/utils/audio-formats';
 import { mapWithProgress, type ReportProgress } from '~/utils/cancellable-task';
 import { requireFreeBytes } from '~/utils/free-space';
@@ -36,6 +37,8 @@ const FILE_NAME_PREFIX = 'Keepsaid backup';
 /** An unfinished transcription continues after a restore, and a failed one waits for the user. */
 const ARCHIVED_TRANSCRIPT_STATES = { none: 'none', failed: 'none', queued: 'queued', running: 'queued', done: 'done' } as const;
 
+type TranscriptFields = Pick<RecordingDetails['recording'], 'transcriptState' | 'transcriptProgress'>;
+
 interface BackupContent {
     recordings: Recording[];
     collections: Collection[];
@@ -56,10 +59,17 @@ export function selectSelectionContent(state: RootState, recordings: Recording[]
     return { recordings, collections: selectAllCollections(state).filter(({ id }) => collectionIds.has(id)), corrections: [] };
 }
 
+/** During a retranscription the backup holds the previous transcript, so it takes the state of that one. */
+function getTranscriptFields(state: RootState, { id, transcriptState, transcriptProgress }: Recording): TranscriptFields {
+    const job = selectTranscriptionJob(state, id);
+    if (!job?.isRetranscription) return { transcriptState: ARCHIVED_TRANSCRIPT_STATES[transcriptState], transcriptProgress };
+    return { transcriptState: job.stateAfterCancel, transcriptProgress: job.stateAfterCancel === 'done' ? 100 : 0 };
+}
+
 /** Parsing drops the fields that are not archived, and fails now for anything that a restore would refuse. */
 function buildDetails(state: RootState, recording: Recording, segments: Segment[]): RecordingDetails {
     return v.parse(detailsSchema, {
-        recording: { ...recording, transcriptState: ARCHIVED_TRANSCRIPT_STATES[recording.transcriptState] },
+        recording: { ...recording, ...getTranscriptFields(state, recording) },
         segments,
         bookmarks: selectBookmarks(state, recording.id),
         desktopResults: selectDesktopResults(state, recording.id),
@@ -86,17 +96,20 @@ class BackupWriter {
         const items = await mapWithProgress(
             recordings,
             { getByteCount: getLocalAudioBytes, reportProgress },
-            (recording, reportItemProgress) => this.addRecording(recording, reportItemProgress),
+            ({ id }, reportItemProgress) => this.addRecording(id, reportItemProgress),
         );
         const header = { format: FORMAT_NAME, version: FORMAT_VERSION, createdAt: clock.getEpochMs() };
         await this.zip.addBytes(
             MANIFEST_NAME,
-            encodeJson(v.parse(manifestSchema, { ...header, recordings: items, collections, corrections })),
+            encodeJson(v.parse(manifestSchema, { ...header, recordings: compact(items), collections, corrections })),
         );
     }
 
-    private async addRecording(recording: Recording, reportProgress: ReportProgress): Promise<ManifestItem> {
+    /** Reads the current row, because a recording can change during a long backup. Resolves to null when it is deleted. */
+    private async addRecording(recordingId: string, reportProgress: ReportProgress): Promise<ManifestItem | null> {
         const { store, transcripts, platform, getFormatters } = this.core;
+        const recording = selectRecording(store.getState(), recordingId);
+        if (!recording) return null;
         const basePath = `recordings/${this.baseNames.allocateName(recording.title)}`;
         const segments = await transcripts.readSegments(recording.id);
         await this.zip.addBytes(`${basePath}.txt`, new TextEncoder().encode(formatPlainText(recording, segments, getFormatters())));

@@ -121,6 +121,15 @@ describe('the temporary file', () => {
         expect(await listStoredPaths(app)).toEqual([ferry.audioPath]);
     });
 
+    test('is deleted early when the next export needs its space', async () => {
+        await app.exporter.shareLibraryBackup();
+        const firstPath = getSharedPath(app);
+        app.platform.files.getFreeBytes = async () => RESERVED_BYTES + (existsSync(firstPath) ? 0 : ferry.audioBytes);
+        await app.exporter.shareLibraryBackup();
+
+        expect(app.platform.shareSheet.sharedFiles).toHaveLength(2);
+    });
+
     test('is deleted when the share sheet fails', async () => {
         app.platform.shareSheet.shareFile = () => Promise.reject(new Error('No activity found'));
         await app.exporter.shareAudio([ferry.id]);

@@ -27,6 +27,7 @@ export class ExportService {
     /** Runs while the file is being written. */
     readonly task: CancellableTask;
     private readonly mutex = new Mutex();
+    private readonly retainedDirectories = new Set<string>();
 
     constructor(private readonly core: CoreServices) {
         this.task = new CancellableTask(core.platform.systemUi);
@@ -64,30 +65,46 @@ export class ExportService {
     private async runExport(operation: () => Promise<void>): Promise<void> {
         if (this.mutex.isLocked()) return;
         try {
-            await this.mutex.runExclusive(operation);
+            await this.mutex.runExclusive(() => this.runWithSpaceRecovery(operation));
         } catch (error) {
             const message = error instanceof StorageFullError ? getStorageFullMessage(this.core, error) : this.core.i18n.t('export.failed');
             this.core.notices.showNotice({ message });
         }
     }
 
+    /** A backup that is still retained can occupy the space that its repetition needs. */
+    private async runWithSpaceRecovery(operation: () => Promise<void>): Promise<void> {
+        try {
+            await operation();
+        } catch (error) {
+            if (!(error instanceof StorageFullError) || this.retainedDirectories.size === 0) throw error;
+            for (const outputDirectory of this.retainedDirectories) await this.deleteOutput(outputDirectory);
+            await operation();
+        }
+    }
+
+    private async deleteOutput(outputDirectory: string): Promise<void> {
+        this.retainedDirectories.delete(outputDirectory);
+        // The next start-up deletes whatever remains.
+        await this.core.platform.files.deletePath(outputDirectory).catch(noop);
+    }
+
     private async shareFile({ name, mimeType, writeFile }: ExportFile): Promise<void> {
-        const { files, shareSheet, clock } = this.core.platform;
+        const { shareSheet, clock } = this.core.platform;
         const outputDirectory = `${TEMPORARY_DIRECTORY}/export-${createUuid()}`;
         const outputPath = `${outputDirectory}/${name}`;
-        // The next start-up deletes whatever remains.
-        const deleteOutput = (): Promise<void> => files.deletePath(outputDirectory).catch(noop);
         try {
             const isWritten = await this.task.runOperation(async reportProgress => {
                 await writeFile(outputPath, reportProgress);
                 reportProgress(1);
                 return true;
             });
-            if (!isWritten) return await deleteOutput();
+            if (!isWritten) return await this.deleteOutput(outputDirectory);
             await shareSheet.shareFile(outputPath, mimeType);
-            clock.startTimer(SHARED_FILE_RETENTION_MS, deleteOutput);
+            this.retainedDirectories.add(outputDirectory);
+            clock.startTimer(SHARED_FILE_RETENTION_MS, () => this.deleteOutput(outputDirectory));
         } catch (error) {
-            await deleteOutput();
+            await this.deleteOutput(outputDirectory);
             throw error;
         }
     }

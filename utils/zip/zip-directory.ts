@@ -15,12 +15,14 @@ import {
 /** The central directory is read into memory. This holds 200,000 entries with the longest file names. */
 const MAX_DIRECTORY_BYTES = 64_000_000;
 const MAX_TAIL_BYTES = ZIP64_END_LOCATOR.byteCount + END_RECORD.byteCount + MAX_UINT16;
+const ENCRYPTED_FLAG = 0x1;
 /** In their order within a ZIP64 extra field, which has only those that overflow. */
 const ZIP64_FIELDS = ['sizeBytes', 'compressedBytes', 'headerOffset'] as const;
 
 export interface ZipEntry {
     /** Untrusted: never use it as a path. */
     name: string;
+    isEncrypted: boolean;
     method: number;
     crc32: number;
     compressedBytes: number;
@@ -62,14 +64,12 @@ function findZip64Data(extraFields: Uint8Array): Uint8Array {
 }
 
 function parseEntry(directory: Uint8Array, offset: number): { entry: ZipEntry; nextOffset: number } {
-    const { nameBytes, extraBytes, commentBytes, method, crc32, compressedBytes, sizeBytes, headerOffset } = CENTRAL_HEADER.decodeFields(
-        directory,
-        offset,
-    );
+    const { nameBytes, extraBytes, commentBytes, flags, method, crc32, compressedBytes, sizeBytes, headerOffset } =
+        CENTRAL_HEADER.decodeFields(directory, offset);
     const nameOffset = offset + CENTRAL_HEADER.byteCount;
     const extraOffset = nameOffset + nameBytes;
     const name = new TextDecoder().decode(directory.subarray(nameOffset, extraOffset));
-    const entry = { name, method, crc32, compressedBytes, sizeBytes, headerOffset };
+    const entry = { name, isEncrypted: (flags & ENCRYPTED_FLAG) !== 0, method, crc32, compressedBytes, sizeBytes, headerOffset };
 
     const overflowedFields = ZIP64_FIELDS.filter(field => entry[field] === MAX_UINT32);
     for (const [index, field] of overflowedFields.entries()) {
