@@ -1,7 +1,8 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { selectBookmarks } from '~/store/bookmarks-slice';
 import { selectCaptureRecordingId } from '~/store/capture-slice';
 import { selectAllFileTombstones } from '~/store/file-tombstones-slice';
+import { COMMIT_INTERVAL_MS } from '~/store/persistence';
 import { selectRecording } from '~/store/recordings-slice';
 import { selectSpeechModel } from '~/store/speech-models-slice';
 import { describeExternalFile } from '../../fakes/node/node-file-storage';
@@ -12,8 +13,8 @@ import { BACKUP_FIXTURES, getFixtureIds, LARGE_FIXTURE, TRANSCRIBED_FIXTURE, UNT
 import type { ChildApp } from './child-app';
 
 const CAPTURE_STEP_MS = 250;
-/** Real time per step, in which commits and the live transcription run. */
-const CAPTURE_STEP_DELAY_MS = 10;
+/** Event loop turns in which commits and the live transcription run. Unlike a delay, a count is independent of the machine's load. */
+const TURNS_PER_CAPTURE_STEP = 20;
 
 function logCapture({ store, platform, logEvent }: ChildApp): void {
     const recordingId = selectCaptureRecordingId(store.getState());
@@ -26,15 +27,16 @@ async function recordAndAddBookmark(app: ChildApp, durationMs: number): Promise<
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CAPTURE_STEP_MS) {
         app.platform.clock.advance(CAPTURE_STEP_MS);
         logCapture(app);
-        await setTimeout(CAPTURE_STEP_DELAY_MS);
+        for (let turnIndex = 0; turnIndex < TURNS_PER_CAPTURE_STEP; turnIndex++) await setImmediate();
     }
     app.capture.addBookmark();
     logCapture(app);
 }
 
-/** Records three parts, separated by a pause and by a call in the background. The last part stays open. */
+/** Records three parts on a frozen clock, separated by a pause and by a call in the background. The last part stays open. */
 export async function recordParts(app: ChildApp): Promise<void> {
     const { capture, platform } = app;
+    platform.clock.freeze();
     await capture.startRecording();
     logCapture(app);
     await recordAndAddBookmark(app, 8000);
@@ -50,8 +52,9 @@ export async function recordParts(app: ChildApp): Promise<void> {
     await recordAndAddBookmark(app, 4000);
 }
 
-async function mergeParts({ capture, store }: ChildApp): Promise<void> {
+async function mergeParts({ capture, store, platform }: ChildApp): Promise<void> {
     await capture.stopRecording();
+    platform.clock.advance(COMMIT_INTERVAL_MS);
     await waitUntil(() => selectAllFileTombstones(store.getState()).length === 0);
 }
 
