@@ -61,6 +61,13 @@ const android: ExpoConfig['android'] = {
     ],
 };
 
+const buildProperties = {
+    // An app built with Xcode 27 terminates at launch without the scene life cycle.
+    ios: { enableSceneSupport: true },
+    // Notification channels need API level 26. The debug manifest allows cleartext traffic again for Metro.
+    android: { minSdkVersion: 26, usesCleartextTraffic: false },
+};
+
 const splashScreenOptions = {
     image: './assets/splash-light.png',
     imageWidth: 160,
@@ -95,8 +102,7 @@ const config: ExpoConfig = {
     plugins: [
         'expo-router',
         ['expo-audio', { enableBackgroundRecording: true, enableBackgroundPlayback: true }],
-        // Notification channels need API level 26. The debug manifest allows cleartext traffic again for Metro.
-        ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+        ['expo-build-properties', buildProperties],
         ['expo-dev-client', { addGeneratedScheme: false }],
         // supportsRTL and forcesRTL must stay unset: on iOS, either one overwrites I18nManager.forceRTL at every launch.
         'expo-localization',

@@ -54,6 +54,10 @@ describe.each(['ios', 'android'])('autolinking for %s', platform => {
 });
 
 describe('the iOS project', () => {
+    test('adopts the scene life cycle', () => {
+        expect(readPlist('Info.plist').UIApplicationSceneManifest).toMatchObject({ UIApplicationSupportsMultipleScenes: false });
+    });
+
     test('has audio as its only background mode', () => {
         expect(readPlist('Info.plist').UIBackgroundModes).toEqual(['audio']);
     });
