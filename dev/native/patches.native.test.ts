@@ -1,3 +1,4 @@
+import PluralRules from 'intl-pluralrules/plural-rules';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { REPOSITORY_ROOT } from './expo-commands';
@@ -18,6 +19,13 @@ describe('expo-speech-recognition', () => {
     test('lists only on-device locales as installed on iOS', () => {
         expect(readSource('expo-speech-recognition/ios/ExpoSpeechRecognitionModule.swift')).toMatch(
             /installedLocales = supportedLocales\.filter \{[^}]*supportsOnDeviceRecognition/,
+        );
+    });
+
+    test('lists pending language packs instead of online languages on Android', () => {
+        const directory = 'expo-speech-recognition/android/src/main/java/expo/modules/speechrecognition';
+        expect(readSource(`${directory}/ExpoSpeechRecognitionModule.kt`)).toContain(
+            '.union(installedLocales) .union(recognitionSupport.pendingOnDeviceLanguages) .sorted()',
         );
     });
 
@@ -80,4 +88,12 @@ describe('react-native-tcp-socket on Android', () => {
 test('expo-quick-actions reports a shortcut that recreates the Android activity', () => {
     const directory = 'expo-quick-actions/android/src/main/java/expo/modules.quickactions';
     expect(readSource(`${directory}/QuickActionsReactActivityLifecycleListener.kt`)).toContain('handleShortcutIntent(it)');
+});
+
+test('expo-quick-actions keeps a shortcut that launches the iOS scene', () => {
+    expect(readSource('expo-quick-actions/ios/AppDelegate.swift')).toContain('initialAction = shortcutItem NotificationCenter');
+});
+
+test('intl-pluralrules selects the plural form of a count above 999', () => {
+    expect(new PluralRules('ar').select(1003)).toBe('few');
 });
