@@ -5,7 +5,11 @@ import { getMockContext } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 import { pathToFileURL } from 'node:url';
 import { AppRegistry, Platform } from 'react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { Card } from '~/components/ui/card';
+import { compileNativeCss, listClassNames } from '~/dev/testing/native-css';
 import { createTemporaryDirectory, registerCleanup } from '~/dev/testing/test-cleanup';
+import { AppThemeProvider } from '~/theme/app-theme-provider';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn() }));
 jest.mock('@siteed/audio-studio', () => ({}));
@@ -46,6 +50,27 @@ function launchApp() {
     const RootComponent = getRootComponent();
     render(<RootComponent />);
 }
+
+let nativeCss;
+
+beforeAll(async () => {
+    nativeCss = await compileNativeCss(listClassNames());
+});
+
+// NativeWind leaves className unresolved under Jest, unless a test registers the components and the stylesheet.
+beforeEach(() => {
+    setupAllComponents();
+    registerCSS(nativeCss);
+});
+
+test('a color class resolves to the value of the current theme', () => {
+    render(
+        <AppThemeProvider isDark={false}>
+            <Card testID="card" />
+        </AppThemeProvider>,
+    );
+    expect(screen.getByTestId('card')).toHaveStyle({ backgroundColor: 'rgba(255, 255, 255, 1)' });
+});
 
 test('the phone entry completes start-up and shows the empty library', async () => {
     launchApp();
