@@ -1,4 +1,6 @@
+import { difference, uniq } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
+import licenseList from '~/features/settings/licenses.json';
 import { exportPhoneBundles } from './phone-bundles';
 
 const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
@@ -27,6 +29,12 @@ describe.each(['ios', 'android'])('the %s bundle', platform => {
 
     test('contains the phone adapters and the routes', () => {
         expect(sourcePaths).toEqual(expect.arrayContaining(['/platform/phone/create-phone-platform.ts', '/app/_layout.tsx']));
+    });
+
+    test('contains only packages whose license is listed', () => {
+        const packageNames = sourcePaths.flatMap(sourcePath => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1] ?? []);
+        const listedNames = licenseList.packages.map(({ name }) => name);
+        expect(difference(uniq(packageNames), listedNames)).toEqual([]);
     });
 
     test.each(['api.github.com', 'ipify.org'])('has no library code that contacts %s', host => {
