@@ -53,7 +53,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
                                     align="center"
                                     numberOfLines={1}
                                     adjustsFontSizeToFit
-                                    maxFontSizeMultiplier={1.2}>
+                                    maxFontSizeMultiplier={1.2}
+                                    className="py-0.5">
                                     {t(labelKey)}
                                 </Text>
                             </SpringPressable>

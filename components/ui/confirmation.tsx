@@ -1,8 +1,9 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { Button, ButtonRow } from './button';
+import { ModalHost, ModalPortal } from './modal-portal';
 import { Text } from './text';
 
 interface ConfirmationRequest {
@@ -31,7 +32,7 @@ export function useConfirmation(): ConfirmAction {
 function ConfirmationDialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }: PendingConfirmation): ReactNode {
     const { t } = useTranslation();
     return (
-        <Portal>
+        <ModalPortal>
             <Modal
                 visible
                 onDismiss={() => onAnswer(false)}
@@ -52,7 +53,7 @@ function ConfirmationDialog({ title, message, confirmLabel, cancelLabel, isDestr
                     </ButtonRow>
                 </ScrollView>
             </Modal>
-        </Portal>
+        </ModalPortal>
     );
 }
 
@@ -74,10 +75,10 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
     }, []);
     return (
         <ConfirmationContext value={confirmAction}>
-            <Portal.Host>
+            <ModalHost>
                 {children}
                 {pendingConfirmations.length > 0 && <ConfirmationDialog {...pendingConfirmations[0]} />}
-            </Portal.Host>
+            </ModalHost>
         </ConfirmationContext>
     );
 }

@@ -2,11 +2,11 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '~/hooks/use-back-button';
 import { useConfirmation } from './confirmation';
+import { ModalPortal } from './modal-portal';
 import { Text } from './text';
 
 const TRANSITION_MS = 180;
@@ -99,9 +99,9 @@ function OpenSheet({ onClose, title, isTitleHidden, titleAccessory, hasUnsavedCh
 export function Sheet(sheetProps: SheetProps): ReactNode {
     if (!sheetProps.isOpen) return null;
     return (
-        <Portal>
+        <ModalPortal>
             <OpenSheet {...sheetProps} />
-        </Portal>
+        </ModalPortal>
     );
 }
 

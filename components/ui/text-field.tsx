@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { I18nManager, View, type TextInputProps } from 'react-native';
+import { useIosAnnouncement } from '~/hooks/use-ios-announcement';
 import { useThemeColors } from '~/theme/colors';
 import { TEXT_VARIANTS } from '~/theme/typography';
 import { Text } from './text';
@@ -20,6 +21,7 @@ export function TextField({ label, isLabelHidden, error, ...inputProps }: TextFi
     const colors = useThemeColors();
     const [isFocused, setIsFocused] = useState(false);
     const validBorderColor = isFocused ? colors.primary : colors.waveform;
+    useIosAnnouncement(error);
     return (
         <View className="gap-1.5">
             {!isLabelHidden && (

@@ -28,12 +28,17 @@ export function Text({
     ...textProps
 }: TextProps): ReactNode {
     const colors = useThemeColors();
+    const { lineHeight, ...fontStyle } = TEXT_VARIANTS[variant];
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+            // Unlike View, React Native's Text ignores aria-live.
+            accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
             className={clsx(ALIGNMENT_CLASSES[align], className)}
             style={[
-                TEXT_VARIANTS[variant],
+                fontStyle,
+                // iOS does not scale lineHeight to fit, so a frame that rounds below it shrinks the font to its minimum size.
+                !textProps.adjustsFontSizeToFit && { lineHeight },
                 { color: colors[color] },
                 weight && { fontWeight: FONT_WEIGHTS[weight] },
                 isTabular && { fontVariant: ['tabular-nums'] },

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { type ReactNode } from 'react';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomBarsHeight } from '~/components/layout/bottom-bar';
 import { Text } from '~/components/ui/text';
+import { useIosAnnouncement } from '~/hooks/use-ios-announcement';
 import { useObservable } from '~/hooks/use-observable';
 import { useServices } from '../services-context';
 import type { Notice } from './notice-queue';
@@ -21,10 +21,7 @@ export function NoticeSnackbar(): ReactNode {
     const notice = useObservable(notices.pendingNotices).at(0);
     const paddingBottom = Math.max(useBottomBarsHeight(), useSafeAreaInsets().bottom);
 
-    useEffect(() => {
-        // Snackbar's live region has no effect on iOS.
-        if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
-    }, [notice]);
+    useIosAnnouncement(notice?.message);
 
     if (!notice) return null;
     return (
