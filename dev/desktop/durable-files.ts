@@ -15,16 +15,12 @@ export function syncDirectory(directory: string): void {
 }
 
 /** Replaces the file atomically. Only its owner can read it. */
-export function writeTextFile(path: string, text: string): void {
+export function writeJsonFile(path: string, value: unknown): void {
     const temporaryPath = `${path}.tmp`;
     fs.mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    fs.writeFileSync(temporaryPath, text, { mode: 0o600, flush: true });
+    fs.writeFileSync(temporaryPath, `${JSON.stringify(value, null, 4)}\n`, { mode: 0o600, flush: true });
     fs.renameSync(temporaryPath, path);
     syncDirectory(dirname(path));
-}
-
-export function writeJsonFile(path: string, value: unknown): void {
-    writeTextFile(path, `${JSON.stringify(value, null, 4)}\n`);
 }
 
 /** Returns null when the file is missing. */

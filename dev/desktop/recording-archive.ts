@@ -1,8 +1,8 @@
-import { existsSync, readdirSync, renameSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { RecordingMetadata, ResultContent } from '~/protocol/messages';
 import { formatMinutesAndSeconds } from '~/utils/time-format';
-import { computeFileSha256, readJsonFile, syncDirectory, writeJsonFile, writeTextFile } from './durable-files';
+import { computeFileSha256, readJsonFile, syncDirectory, writeJsonFile } from './durable-files';
 
 const RECORDING_FILE_NAME = 'recording.json';
 
@@ -93,11 +93,10 @@ export class RecordingArchive {
 
     private saveRecording(recording: ArchivedRecording): void {
         const directory = this.getDirectory(recording);
-        writeTextFile(
-            join(directory, 'transcript.txt'),
-            [recording.metadata.title, ...formatTranscriptLines(recording.metadata), ''].join('\n'),
-        );
         writeJsonFile(join(directory, RECORDING_FILE_NAME), recording);
+        // The text is derived from the JSON file, so it needs no fsync of its own.
+        const lines = [recording.metadata.title, ...formatTranscriptLines(recording.metadata), ''];
+        writeFileSync(join(directory, 'transcript.txt'), lines.join('\n'), { mode: 0o600 });
         this.recordingsByDirectory.set(directory, recording);
     }
 }
