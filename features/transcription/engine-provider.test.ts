@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { noop, sum } from 'es-toolkit';
 import { addReadyModel } from '~/dev/testing/add-ready-model';
 import { createTestApp } from '~/dev/testing/create-test-app';
 import {
@@ -42,6 +42,15 @@ describe('without a model', () => {
         expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
     });
 
+    test('tries a rejected system language again on return to the foreground', async () => {
+        app.platform.systemRecognizer.queueResponses(UNAVAILABLE_ERROR);
+        const recordingId = await queueRecording(app);
+        await waitForTranscriptState(app, recordingId, 'failed');
+        app.platform.lifecycle.setForeground(false);
+        app.platform.lifecycle.setForeground(true);
+        expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
+    });
+
     test('requeues a waiting recording when a model for its language becomes ready', async () => {
         const recordingId = await queueRecording(app, { language: 'sw' });
         await waitForTranscriptState(app, recordingId, 'failed');
@@ -66,6 +75,14 @@ describe('with a ready model', () => {
         const recordingId = await queueRecording(app);
         expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
         expect(app.getRecording(recordingId)).toMatchObject(MODEL_FIELDS);
+    });
+
+    test('runs the model when the system recognizer never lists its languages', async () => {
+        const listLanguages = jest.spyOn(app.platform.systemRecognizer, 'listLanguages').mockReturnValue(new Promise(noop));
+        const recordingId = await queueRecording(app, MODEL_FIELDS);
+        await waitUntil(() => listLanguages.mock.calls.length > 0);
+        app.platform.clock.advance(60_000);
+        expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
     });
 
     test('keeps windows within the limit of the model', async () => {

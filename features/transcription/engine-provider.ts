@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { TranscriptionJob } from '~/data/tables/transcription-jobs';
 import type { ModelRecognizer } from '~/platform/model-runtime';
+import type { Platform } from '~/platform/platform';
 import { RecognitionError, type SpeechRecognizer, type SystemLanguages } from '~/platform/speech-recognizer';
 import { selectAllSpeechModels } from '~/store/speech-models-slice';
 import type { CoreServices } from '../core-services';
@@ -9,6 +10,16 @@ import { rejectOnAbort } from './pipeline/cancellation';
 import { guardModelRecognizer, guardSystemRecognizer } from './pipeline/recognizer-guards';
 
 const NO_LANGUAGES: SystemLanguages = { installed: [], installable: [] };
+const LANGUAGE_LIST_TIMEOUT_MS = 10_000;
+
+/** A phone whose recognition service is missing or does not answer has no system languages. */
+function listSystemLanguages({ systemRecognizer, clock }: Platform): Promise<SystemLanguages> {
+    return new Promise(resolve => {
+        const resolveWithoutLanguages = (): void => resolve(NO_LANGUAGES);
+        const cancelTimer = clock.startTimer(LANGUAGE_LIST_TIMEOUT_MS, resolveWithoutLanguages);
+        void systemRecognizer.listLanguages().then(resolve, resolveWithoutLanguages).finally(cancelTimer);
+    });
+}
 
 /** Chooses the engine for a job, and keeps at most one model in memory. */
 export class EngineProvider {
@@ -20,8 +31,7 @@ export class EngineProvider {
 
     async readAvailability(): Promise<EngineAvailability> {
         const { platform, store } = this.core;
-        // listLanguages rejects on a phone without a recognition service.
-        const { installed, installable } = await platform.systemRecognizer.listLanguages().catch(() => NO_LANGUAGES);
+        const { installed, installable } = await listSystemLanguages(platform);
         return {
             systemLanguages: { installed: installed.filter(tag => !this.unavailableSystemTags.has(tag)), installable },
             catalog: platform.modelCatalog,
@@ -71,7 +81,7 @@ export class EngineProvider {
         if (recognizer) this.core.nativeQueueMutex.runExclusive(() => recognizer.releaseModel()).catch(noop);
     }
 
-    /** Lets the next job try every listed system language again, because the user may have installed one. */
+    /** Lets the next job try every listed system language again, because the user may have installed one or turned dictation on. */
     clearUnavailableSystemTags(): void {
         this.unavailableSystemTags.clear();
     }

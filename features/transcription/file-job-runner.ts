@@ -7,8 +7,9 @@ import { recordingUpdated, selectRecording } from '~/store/recordings-slice';
 import { ObservableValue } from '~/utils/observable-value';
 import type { CoreServices } from '../core-services';
 import type { EngineChoice } from '../models/engine-selection';
+import { completeJob } from './complete-job';
 import type { EngineProvider } from './engine-provider';
-import { cancelJob, completeJob, createFailureAction, createStateAction, ensureJob, requireRecording } from './job-state';
+import { cancelJob, createFailureAction, createStateAction, ensureJob, requireRecording } from './job-state';
 import { createFileSource } from './pipeline/audio-sources';
 import { rejectOnAbort, throwIfAborted } from './pipeline/cancellation';
 import { transcribeAudio } from './pipeline/transcribe-audio';
@@ -50,6 +51,7 @@ export class FileJobRunner {
             const lastChoice = await this.engines.runWithEngine(job, signal, choice =>
                 this.transcribeFile(recordingId, audioPath, choice, signal),
             );
+            throwIfAborted(signal);
             await completeJob(this.core, job, lastChoice);
         } catch (error) {
             if (!signal.aborted) store.dispatch(createFailureAction(recordingId, classifyError(error)));

@@ -11,7 +11,6 @@ import {
     transcriptionJobUpdated,
 } from '~/store/transcription-jobs-slice';
 import type { CoreServices } from '../core-services';
-import type { EngineChoice } from '../models/engine-selection';
 
 export type JobOptions = Pick<TranscriptionJob, 'language' | 'engine' | 'modelId'>;
 
@@ -53,16 +52,6 @@ export function recoverCrashedJobs(store: AppStore): void {
         store.dispatch(transcriptionJobUpdated({ id, changes: { crashCount } }));
         store.dispatch(crashCount >= MAX_CRASH_COUNT ? createFailureAction(id, 'repeated-crash') : createStateAction(id, 'queued'));
     }
-}
-
-export async function completeJob({ store, transcripts }: CoreServices, job: TranscriptionJob, choice: EngineChoice): Promise<void> {
-    const modelId = choice.engine === 'model' ? choice.model.id : null;
-    const actions = [
-        transcriptionJobRemoved(job.id),
-        createStateAction(job.recordingId, 'done', { transcriptProgress: 100, language: job.language, engine: choice.engine, modelId }),
-    ];
-    if (job.isRetranscription) await transcripts.publishDraft(job.recordingId, actions);
-    else for (const action of actions) store.dispatch(action);
 }
 
 /** A first transcription keeps its segments and checkpoint, so it can continue later. A retranscription is discarded. */

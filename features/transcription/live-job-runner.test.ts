@@ -11,8 +11,9 @@ import { settingsChanged } from '~/store/settings-slice';
 import { watchState } from '~/store/watch-state';
 import { LIVE_POLL_INTERVAL_MS } from './pipeline/audio-sources';
 
-/** The third sample line has just ended, so its window is still open. */
-const CAPTURE_MS = 12_000;
+/** At these times the last sample line has just ended, so its window is still open. */
+const THREE_LINES_MS = 12_000;
+const EIGHT_LINES_MS = 39_000;
 
 let app;
 
@@ -22,10 +23,11 @@ beforeEach(async () => {
 
 async function captureSampleLines() {
     await app.capture.startRecording();
-    advanceCaptureInBackground(app, CAPTURE_MS);
+    advanceCaptureInBackground(app, THREE_LINES_MS);
     return app.store.getState().capture.recordingId;
 }
 
+const getSampleTexts = lineCount => SAMPLE_CONVERSATION.lines.slice(0, lineCount).map(line => line.text);
 const waitForSegmentCount = (recordingId, count) => waitUntil(async () => (await readTexts(app, recordingId)).length >= count);
 const waitForLiveStatus = status => waitUntil(() => app.transcription.liveState.getValue()?.status === status);
 
@@ -36,7 +38,7 @@ function advanceUntilRequestCount(requestCount) {
     });
 }
 
-async function pauseAndDrain(recordingId) {
+async function pauseAndFlushWindow(recordingId) {
     await app.capture.pauseRecording();
     await waitForSegmentCount(recordingId, 2);
     await advanceUntilRequestCount(3);
@@ -72,15 +74,15 @@ test('finishes the window that is in progress at Stop', async () => {
 
 test('transcribes the open window at a pause, and continues after it', async () => {
     const recordingId = await captureSampleLines();
-    await pauseAndDrain(recordingId);
+    await pauseAndFlushWindow(recordingId);
     await app.capture.resumeRecording();
     await advanceUntilRequestCount(4);
     await waitForSegmentCount(recordingId, 4);
-    expect((await readTexts(app, recordingId)).slice(0, 4)).toEqual([...SAMPLE_TEXTS, SAMPLE_CONVERSATION.lines[3].text]);
+    expect((await readTexts(app, recordingId)).slice(0, 4)).toEqual(getSampleTexts(4));
 });
 
 test('holds no wake lock and no temporary file while the capture is paused', async () => {
-    await pauseAndDrain(await captureSampleLines());
+    await pauseAndFlushWindow(await captureSampleLines());
     await waitUntil(() => !app.platform.systemUi.isScreenKeptAwake);
     expect(await app.platform.files.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
 });
@@ -88,12 +90,27 @@ test('holds no wake lock and no temporary file while the capture is paused', asy
 test('catches up after time in the background', async () => {
     await app.capture.startRecording();
     app.platform.lifecycle.setForeground(false);
-    app.platform.clock.advance(39_000);
+    app.platform.clock.advance(EIGHT_LINES_MS);
     const { recordingId } = app.store.getState().capture;
     expect(await readTexts(app, recordingId)).toEqual([]);
     app.platform.lifecycle.setForeground(true);
     await waitForSegmentCount(recordingId, 7);
-    expect(await readTexts(app, recordingId)).toEqual(SAMPLE_CONVERSATION.lines.slice(0, 7).map(line => line.text));
+    expect(await readTexts(app, recordingId)).toEqual(getSampleTexts(7));
+});
+
+test('loses and repeats no line around a call that arrives in the background', async () => {
+    const { lifecycle, recorder } = app.platform;
+    const recordingId = await captureSampleLines();
+    await waitForSegmentCount(recordingId, 1);
+    lifecycle.setForeground(false);
+    recorder.endPart('interrupted');
+    await waitUntil(() => app.store.getState().capture.status === 'paused');
+    lifecycle.setForeground(true);
+    await app.capture.resumeRecording();
+    advanceCaptureInBackground(app, EIGHT_LINES_MS - THREE_LINES_MS);
+    await waitForSegmentCount(recordingId, 5);
+    await app.capture.stopRecording();
+    expect(await waitForTexts(app, recordingId)).toEqual(getSampleTexts(8));
 });
 
 test('continues from the live checkpoint after a crash during the capture', async () => {
@@ -120,7 +137,7 @@ test('saves all audio at Stop while the recognizer hangs', async () => {
     const recordingId = await captureSampleLines();
     await waitUntil(() => app.platform.systemRecognizer.requests.length > 0);
     await app.capture.stopRecording();
-    expect(app.getRecording(recordingId)).toMatchObject({ recState: 'saved', durationMs: expect.closeTo(CAPTURE_MS, -2) });
+    expect(app.getRecording(recordingId)).toMatchObject({ recState: 'saved', durationMs: expect.closeTo(THREE_LINES_MS, -2) });
 });
 
 test('transcribes after Stop when the live job has failed', async () => {

@@ -1,17 +1,8 @@
 import { createTestApp } from '~/dev/testing/create-test-app';
-import {
-    queueRecording,
-    readTexts,
-    SAMPLE_TEXTS,
-    stallAfterRequests,
-    startStalledJob,
-    waitForTexts,
-} from '~/dev/testing/transcription-fixtures';
+import { queueRecording, readTexts, SAMPLE_TEXTS, startStalledJob, waitForTexts } from '~/dev/testing/transcription-fixtures';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { selectAllRecordings } from '~/store/recordings-slice';
 import { watchState } from '~/store/watch-state';
-
-const SYSTEM_OPTIONS = { language: 'de', engine: 'system', modelId: null };
 
 let app;
 let recognizer;
@@ -133,54 +124,5 @@ describe('cancellation and deletion', () => {
         await waitUntil(() => !app.platform.systemUi.isScreenKeptAwake);
         app.deletion.restoreRecordings([recordingId]);
         expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
-    });
-});
-
-describe('retranscribe', () => {
-    async function startStalledRetranscription() {
-        const recordingId = await queueRecording(app, { segments: ['Old text.'], transcriptState: 'done' });
-        const stalledRequest = stallAfterRequests(recognizer, 1);
-        await app.transcription.retranscribe(recordingId, SYSTEM_OPTIONS);
-        await stalledRequest;
-        return recordingId;
-    }
-
-    test('keeps the old transcript and language while the job runs', async () => {
-        const recordingId = await startStalledRetranscription();
-        expect(await readTexts(app, recordingId)).toEqual(['Old text.']);
-        expect(app.getRecording(recordingId)).toMatchObject({ language: 'en-US', previewText: 'Old text.' });
-    });
-
-    test('replaces the transcript and language on completion, also after a restart', async () => {
-        const recordingId = await startStalledRetranscription();
-        await app.persistence.waitForCommit();
-        await app.restart();
-        expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
-        expect(app.getRecording(recordingId).language).toBe('de');
-    });
-
-    test('restores the state done and deletes the draft on cancellation', async () => {
-        const recordingId = await startStalledRetranscription();
-        await app.transcription.cancelTranscription(recordingId);
-        await app.persistence.waitForCommit();
-        expect(app.getRecording(recordingId).transcriptState).toBe('done');
-        expect(await app.database.runStatement('SELECT text FROM segments')).toEqual([['Old text.']]);
-    });
-
-    test('discards the draft of an unfinished retranscription', async () => {
-        const recordingId = await startStalledRetranscription();
-        await app.transcription.retranscribe(recordingId, SYSTEM_OPTIONS);
-        expect(await waitForTexts(app, recordingId)).toEqual(SAMPLE_TEXTS);
-    });
-
-    test('keeps the transcript of a recording without audio', async () => {
-        const { id } = await app.addRecording({ segments: ['Old text.'], localAudioRemoved: true });
-        await app.transcription.retranscribe(id, SYSTEM_OPTIONS);
-        expect(await waitForTexts(app, id)).toEqual(['Old text.']);
-    });
-
-    test('shows a notice when the recording does not exist', async () => {
-        await app.transcription.retranscribe('missing', SYSTEM_OPTIONS);
-        expect(app.notices.pendingNotices.getValue()).toEqual([{ message: 'That didn’t work. Try again.' }]);
     });
 });

@@ -47,8 +47,11 @@ export class TranscriptionQueue {
         recoverCrashedJobs(store);
         store.subscribe(() => this.scheduleJobs());
         platform.lifecycle.subscribeToForeground(isForeground => {
+            if (isForeground) {
+                this.engines.clearUnavailableSystemTags();
+                this.requeueWaitingRecordings();
+            }
             this.scheduleJobs();
-            if (isForeground) this.requeueWaitingRecordings();
         });
         watchState(store, selectReadyModelCount, () => this.requeueWaitingRecordings());
         this.requeueWaitingRecordings();

@@ -16,6 +16,17 @@ test('returns no phrase for punctuation alone', () => {
     expect(createTimedPhrases(' ... ', [])).toEqual([]);
 });
 
+test.each(['[BLANK_AUDIO]', '(door closes)', '[Music] [Music]', '*Klopfen*', '（拍手）。'])(
+    'returns no phrase for the sound label %s',
+    text => {
+        expect(createTimedPhrases(text, [])).toEqual([]);
+    },
+);
+
+test.each(['(laughs) No.', '(We never agreed to that, he said.)'])('keeps the speech in %s', text => {
+    expect(createTimedPhrases(text, [])).toMatchObject([{ text }]);
+});
+
 test('aligns words to text that differs in case and punctuation', () => {
     const [phrase] = createTimedPhrases('“No, it’s Jon.”', [
         ['no', 600, 900],
@@ -51,29 +62,11 @@ test('aligns words in a script without spaces', () => {
 });
 
 test.each([
-    [
-        'are all zero',
-        [
-            ['one', 0, 0],
-            ['two', 0, 0],
-        ],
-    ],
-    [
-        'exceed the window',
-        [
-            ['one', 60_000, 60_300],
-            ['two', 60_300, 60_600],
-        ],
-    ],
-    [
-        'decrease',
-        [
-            ['one', 3000, 3300],
-            ['two', 100, 400],
-        ],
-    ],
-])('discards word times that %s', (_description, words) => {
-    expect(createTimedPhrases('one two', words)).toMatchObject([{ text: 'one two', words: [] }]);
+    ['are all zero', ['one', 0, 0], ['two', 0, 0]],
+    ['exceed the window', ['one', 60_000, 60_300], ['two', 60_300, 60_600]],
+    ['decrease', ['one', 3000, 3300], ['two', 100, 400]],
+])('discards word times that %s', (_description, firstWord, secondWord) => {
+    expect(createTimedPhrases('one two', [firstWord, secondWord])).toMatchObject([{ text: 'one two', words: [] }]);
 });
 
 test('splits at a gap of 1500 ms between words', () => {

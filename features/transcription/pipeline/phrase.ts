@@ -13,6 +13,8 @@ const MAX_SKIPPED_TOKEN_COUNT = 4;
 const TIME_TOLERANCE_MS = 500;
 /** The pause detector responds to vowels, so a word can start this long before speechStartMs. */
 export const LEADING_CONSONANT_MS = 200;
+/** Whisper describes a sound with a short label such as [Music], (door closes) or *Klopfen*. */
+const SOUND_LABEL = /[[(（*][^\])）*]{1,24}[\])）*]/g;
 
 /** Partial results report 0 for every time, and an engine can use an origin other than the start of the file. */
 function hasPlausibleTimes(words: RecognizedWord[], durationMs: number): boolean {
@@ -44,19 +46,29 @@ function alignWords({ text, words }: RecognitionResult, window: WindowBounds): W
     });
 }
 
+function getPrecedingSeparator({ text, words }: Phrase, wordIndex: number): string {
+    return text.slice(words[wordIndex - 1].endIndex, words[wordIndex].startIndex);
+}
+
+/** Returns the character index of a split before wordIndex. Punctuation after the last space, such as ¿, stays with that word. */
+export function getSplitIndexBeforeWord(phrase: Phrase, wordIndex: number): number {
+    const openingPunctuation = /\s(\S*)$/.exec(getPrecedingSeparator(phrase, wordIndex))?.[1] ?? '';
+    return phrase.words[wordIndex].startIndex - openingPunctuation.length;
+}
+
+/** A gap between two timed words is not a pause when a word without a time lies between them. */
+function isAfterPause(phrase: Phrase, wordIndex: number): boolean {
+    const gapMs = phrase.words[wordIndex].startMs - phrase.words[wordIndex - 1].endMs;
+    return gapMs >= SEGMENT_PAUSE_MS && listSpokenTokens(getPrecedingSeparator(phrase, wordIndex)).length === 0;
+}
+
 /** Splits at pauses that noise hid from the pause detector. */
 function splitAtPauses(phrase: Phrase): Phrase[] {
     const { text, words } = phrase;
-    const getSeparator = (index: number): string => text.slice(words[index - 1].endIndex, words[index].startIndex);
-    const wordIndex = words.findIndex(
-        (word, index) =>
-            index > 0 && word.startMs - words[index - 1].endMs >= SEGMENT_PAUSE_MS && listSpokenTokens(getSeparator(index)).length === 0,
-    );
+    const wordIndex = words.findIndex((_word, index) => index > 0 && isAfterPause(phrase, index));
     if (wordIndex === -1) return [phrase];
 
-    // Punctuation after the last space, such as an opening quotation mark, belongs to the second phrase.
-    const openingPunctuation = /\s(\S*)$/.exec(getSeparator(wordIndex))?.[1] ?? '';
-    const splitIndex = words[wordIndex].startIndex - openingPunctuation.length;
+    const splitIndex = getSplitIndexBeforeWord(phrase, wordIndex);
     const laterWords = words.slice(wordIndex).map(word => shiftRange(word, -splitIndex));
     return [
         { ...phrase, text: text.slice(0, splitIndex).trimEnd(), words: words.slice(0, wordIndex), endMs: words[wordIndex - 1].endMs },
@@ -73,10 +85,10 @@ function getPhraseTimes(text: string, words: WordTiming[], window: WindowBounds)
     };
 }
 
-/** Returns no phrase for a result without letters or digits. */
+/** Returns no phrase for a result that has only punctuation and sound labels. */
 export function createPhrases(result: RecognitionResult, window: WindowBounds): Phrase[] {
     const text = result.text.replace(/[ \t\r\n]+/g, ' ').trim();
-    if (listSpokenTokens(text).length === 0) return [];
+    if (listSpokenTokens(text.replace(SOUND_LABEL, '')).length === 0) return [];
     const words = alignWords({ text, words: result.words }, window);
     return splitAtPauses({ text, words, ...getPhraseTimes(text, words, window) });
 }

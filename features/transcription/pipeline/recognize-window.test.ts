@@ -56,9 +56,9 @@ test('retries in halves when every attempt ends with an error after a partial re
     expect((await transcribeWindow(8000)).texts).toEqual(['one two three']);
 });
 
-test('keeps the longest partial result of a window that is too short to split', async () => {
+test('marks the missing end of the longest partial result of a window that is too short to split', async () => {
     recognizer.queueResponses(...['good', 'good morning', ''].map(createPartialError));
-    expect((await transcribeWindow(2000)).texts).toEqual(['good morning']);
+    expect((await transcribeWindow(2000)).texts).toEqual(['good morning […]']);
 });
 
 test('retries while the recognizer is busy', async () => {

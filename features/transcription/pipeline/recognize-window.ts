@@ -20,6 +20,8 @@ interface WindowResult extends RecognitionResult {
 
 const RETRY_DELAYS_MS = [500, 2000];
 const MIN_SPLITTABLE_SPEECH_MS = 3000;
+/** Follows a partial result, so that a reader sees where words can be missing. */
+const OMISSION_MARK = '[…]';
 
 /** The code 'aborted' is transient when the system, rather than the job, cancelled the request. */
 function isTransientError(error: unknown): error is RecognitionError {
@@ -61,5 +63,6 @@ export async function recognizeWindow(context: RecognitionContext, window: Speec
         const [firstHalf, secondHalf] = splitWindow(window);
         return [...(await recognizeWindow(context, firstHalf)), ...(await recognizeWindow(context, secondHalf))];
     }
-    return createPhrases({ text: removeRepetitionLoops(text), words }, window);
+    const spokenText = removeRepetitionLoops(text);
+    return createPhrases({ text: isPartial ? `${spokenText} ${OMISSION_MARK}` : spokenText, words }, window);
 }

@@ -56,6 +56,11 @@ describe('segments', () => {
         ]);
     });
 
+    test('splits a segment at an interruption', async () => {
+        const interruptions = [{ cause: 'call', offsetMs: SAMPLE_CONVERSATION.lines[0].words[2].startMs - 50 }];
+        expect(getTexts(await transcribeFixture({ interruptions }))).toEqual(['Good morning', 'Jon.', ...SAMPLE_TEXTS.slice(1)]);
+    });
+
     test('starts a segment without word times 200 ms before its first vowel', async () => {
         queueTexts('one');
         const audio = concatenateAudio(createSilence(3000), createSyllables(1000));
