@@ -103,7 +103,7 @@ export class SyncService {
 
     private handleTrustedDevice(deviceId: string): void {
         // A desktop repeats its results only after a hello.
-        if (this.results.ignoredDeviceIds.delete(deviceId)) this.sessions.interruptSession(deviceId);
+        if (this.results.takeIgnoredResultFlag(deviceId)) this.sessions.interruptSession(deviceId);
         this.requestSync();
     }
 

@@ -34,10 +34,15 @@ it('shows the same six digits on both devices', async () => {
     expect(desktop.pairing.getPrompt()?.code).toBe(code);
 });
 
-it('admits the desktop at its confirmation, and keeps showing the code on both devices', async () => {
-    const { app, desktop, code } = await admitWithoutVerification();
+it('admits the desktop at its confirmation', async () => {
+    const { app } = await admitWithoutVerification();
 
     expect(listDevices(app)).toMatchObject([{ name: 'Studio desktop', state: 'admitted', isCodeVerified: false }]);
+});
+
+it('keeps showing the code on both devices after admission', async () => {
+    const { app, desktop, code } = await admitWithoutVerification();
+
     expect([app.store.getState().sync.pairing, desktop.pairing.getPrompt()]).toMatchObject([{ code }, { code }]);
 });
 

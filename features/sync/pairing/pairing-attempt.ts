@@ -43,7 +43,7 @@ export class PairingAttempt {
     }
 
     /** Does nothing to a pairing that has succeeded. */
-    cancel(): void {
+    cancelAttempt(): void {
         this.abortAttempt(null);
     }
 

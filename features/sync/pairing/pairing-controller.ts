@@ -27,7 +27,7 @@ export class PairingController {
 
     /** Declines an unfinished pairing, or dismisses the outcome of a finished one. */
     closePairing(): void {
-        this.attempt?.cancel();
+        this.attempt?.cancelAttempt();
         this.attempt = null;
         this.dependencies.core.store.dispatch(syncStateChanged({ pairing: null }));
     }

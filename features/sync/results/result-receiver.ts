@@ -10,7 +10,7 @@ import { applyResult } from './apply-result';
 /** Applies results in the order of arrival, and acknowledges each once it is durable. */
 export class ResultReceiver {
     /** The desktops that sent a result before they were verified. */
-    readonly ignoredDeviceIds = new Set<string>();
+    private readonly ignoredDeviceIds = new Set<string>();
     private readonly mutex = new Mutex();
 
     constructor(
@@ -34,6 +34,11 @@ export class ResultReceiver {
         } catch (error) {
             session.close(new ConnectionLostError('Result could not be saved', { cause: error }));
         }
+    }
+
+    /** Returns whether a result of the desktop was ignored since the last call. */
+    takeIgnoredResultFlag(deviceId: string): boolean {
+        return this.ignoredDeviceIds.delete(deviceId);
     }
 
     /** Persistence shows and retries a failed transaction, so this waits for as long as the session is open. */
