@@ -8,11 +8,10 @@ const DAY_MS = 24 * 3_600_000;
 /** The index stores trigrams without the prefix that they share with the previous one, so the tests look for two characters. */
 const SECRET_WORD = 'жщюяф';
 
-function hasSecretOnDisk(app: TestApp) {
+async function hasSecretOnDisk(app: TestApp) {
     const { files } = app.platform;
-    return files
-        .listFiles(DATABASE_DIRECTORY)
-        .then(entries => entries.some(({ path }) => readFileSync(files.getAbsolutePath(path)).includes('юя')));
+    const databaseFiles = await files.listFiles(DATABASE_DIRECTORY);
+    return databaseFiles.some(({ path }) => readFileSync(files.getAbsolutePath(path)).includes('юя'));
 }
 
 async function createAppWithDeletedRecording() {
@@ -29,12 +28,12 @@ async function createAppWithDeletedRecording() {
 }
 
 describe('Recently deleted', () => {
-    it('takes a recording out of the library', async () => {
+    test('takes a recording out of the library', async () => {
         const { app } = await createAppWithDeletedRecording();
         expect(selectLibraryRecordings(app.store.getState())).toEqual([]);
     });
 
-    it('restores a recording unchanged after 29 days', async () => {
+    test('restores a recording unchanged after 29 days', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         app.platform.clock.setEpochMs(app.platform.clock.getEpochMs() + 29 * DAY_MS);
         await app.restart();
@@ -42,14 +41,14 @@ describe('Recently deleted', () => {
         expect(selectLibraryRecordings(app.store.getState())).toEqual([recording]);
     });
 
-    it('purges a recording at the first launch after 30 days', async () => {
+    test('purges a recording at the first launch after 30 days', async () => {
         const { app } = await createAppWithDeletedRecording();
         app.platform.clock.setEpochMs(app.platform.clock.getEpochMs() + 30 * DAY_MS);
         await app.restart();
         expect(selectDeletedRecordings(app.store.getState())).toEqual([]);
     });
 
-    it('purges a recording on a return to the foreground after 30 days', async () => {
+    test('purges a recording on a return to the foreground after 30 days', async () => {
         const { app } = await createAppWithDeletedRecording();
         app.platform.lifecycle.setForeground(false);
         app.platform.clock.advance(30 * DAY_MS);
@@ -59,27 +58,27 @@ describe('Recently deleted', () => {
 });
 
 describe('permanent deletion', () => {
-    it('unlinks the audio file', async () => {
+    test('unlinks the audio file', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         await app.deletion.deletePermanently([recording.id]);
         expect(await app.platform.files.listFiles(AUDIO_DIRECTORY)).toEqual([]);
     });
 
-    it('erases the text from the database file, its log and the search index', async () => {
+    test('erases the text from the database file, its log and the search index', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         expect(await hasSecretOnDisk(app)).toBe(true);
         await app.deletion.deletePermanently([recording.id]);
         expect(await hasSecretOnDisk(app)).toBe(false);
     });
 
-    it('keeps the transcripts of other recordings', async () => {
+    test('keeps the transcripts of other recordings', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         const otherRecording = await app.addRecording({ segments: ['Kept'] });
         await app.deletion.deletePermanently([recording.id]);
         expect(await app.transcripts.readSegments(otherRecording.id)).toMatchObject([{ text: 'Kept' }]);
     });
 
-    it('finishes at the next launch when the file was not unlinked', async () => {
+    test('finishes at the next launch when the file was not unlinked', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         app.platform.files.beforeOperation = () => {
             throw new Error('EIO');
@@ -92,7 +91,7 @@ describe('permanent deletion', () => {
         expect(await hasSecretOnDisk(app)).toBe(false);
     });
 
-    it('keeps the audio and shows a notice when the transaction fails', async () => {
+    test('keeps the audio and shows a notice when the transaction fails', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         app.platform.sqlite.writeError = new Error('SQLITE_IOERR');
         await app.deletion.deletePermanently([recording.id]);
@@ -100,7 +99,7 @@ describe('permanent deletion', () => {
         expect(app.notices.pendingNotices.getValue()).toEqual([{ message: app.i18n.t('deleted.eraseFailed') }]);
     });
 
-    it('frees space on a full disk', async () => {
+    test('frees space on a full disk', async () => {
         const { app, recording } = await createAppWithDeletedRecording();
         app.platform.files.isDiskFull = true;
         await app.deletion.deletePermanently([recording.id]);

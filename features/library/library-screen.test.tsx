@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { createTestApp } from '~/dev/testing/create-test-app';
+import { pressControl } from '~/dev/testing/press-control';
 import { renderApp } from '~/dev/testing/render-app';
 import { collectionSaved, selectAllCollections } from '~/store/collections-slice';
 import { recordingUpdated, selectAllRecordings, selectDeletedRecordings } from '~/store/recordings-slice';
-
-async function pressControl(role: string, name: string | RegExp) {
-    const control = await screen.findByRole(role, { name });
-    await act(async () => fireEvent.press(control));
-}
 
 async function confirmDialog(title: string, label: string) {
     const button = within(await screen.findByLabelText(title)).getByRole('button', { name: label });
@@ -34,20 +30,20 @@ function getVisibleTitles() {
 }
 
 describe('the list', () => {
-    it('groups recordings by day, newest first', async () => {
+    test('groups recordings by day, newest first', async () => {
         await renderLibrary();
         const texts = (await screen.findAllByText(/^(Today|Tuesday.*|Ferry|Budget)$/)).map(element => element.props.children);
         expect(texts).toEqual(['Today', 'Ferry', 'Tuesday, January 5', 'Budget']);
     });
 
-    it('renames Today to Yesterday at midnight', async () => {
+    test('renames Today to Yesterday at midnight', async () => {
         const { app } = await renderLibrary();
         await screen.findByText('Today');
         act(() => app.platform.clock.advance(11 * 60_000));
         expect(await screen.findByText('Yesterday')).toBeVisible();
     });
 
-    it('renders one row for a progress update', async () => {
+    test('renders one row for a progress update', async () => {
         const { app, ferry } = await renderLibrary();
         await screen.findByText('Budget');
         const formatTime = jest.spyOn(app.getFormatters(), 'formatTime');
@@ -55,13 +51,13 @@ describe('the list', () => {
         expect(formatTime.mock.calls).toEqual([[ferry.createdAt]]);
     });
 
-    it('filters by favorites', async () => {
+    test('filters by favorites', async () => {
         await renderLibrary();
         await pressControl('radio', 'Favorites');
         expect(getVisibleTitles()).toEqual(['Budget']);
     });
 
-    it('adds a favorite from the long-press menu', async () => {
+    test('adds a favorite from the long-press menu', async () => {
         const { app, ferry } = await renderLibrary();
         fireEvent(await screen.findByText('Ferry'), 'longPress');
         await pressControl('button', 'Add to Favorites');
@@ -70,13 +66,13 @@ describe('the list', () => {
 });
 
 describe('collections', () => {
-    it('filters by a collection', async () => {
+    test('filters by a collection', async () => {
         await renderLibrary();
         await pressControl('radio', 'Interviews');
         expect(getVisibleTitles()).toEqual(['Ferry']);
     });
 
-    it('moves the selection to a new collection', async () => {
+    test('moves the selection to a new collection', async () => {
         const { app, budget } = await renderLibrary();
         await pressControl('button', 'Select');
         await pressControl('checkbox', /Budget/);
@@ -90,7 +86,7 @@ describe('collections', () => {
         });
     });
 
-    it('refuses a duplicate name', async () => {
+    test('refuses a duplicate name', async () => {
         await renderLibrary();
         await pressControl('button', 'New collection');
         fireEvent.changeText(await screen.findByLabelText('Name'), 'interviews');
@@ -98,7 +94,7 @@ describe('collections', () => {
         expect(await screen.findByText('You already have a collection with this name.')).toBeOnTheScreen();
     });
 
-    it('renames the open collection', async () => {
+    test('renames the open collection', async () => {
         await renderLibrary();
         await pressControl('radio', 'Interviews');
         await pressControl('button', 'More actions');
@@ -108,7 +104,7 @@ describe('collections', () => {
         expect(await screen.findByRole('radio', { name: 'Sources' })).toBeChecked();
     });
 
-    it('keeps the recordings of a deleted collection', async () => {
+    test('keeps the recordings of a deleted collection', async () => {
         const { app, ferry } = await renderLibrary();
         await pressControl('radio', 'Interviews');
         await pressControl('button', 'More actions');
@@ -119,47 +115,47 @@ describe('collections', () => {
 });
 
 describe('deletion', () => {
-    it('deletes through the screen-reader action', async () => {
+    test('deletes through the screen-reader action', async () => {
         await renderLibrary();
         fireEvent(await screen.findByText('Ferry'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
         await confirmDialog('Delete “Ferry”?', 'Delete');
         expect(getVisibleTitles()).toEqual(['Budget']);
     });
 
-    it('deletes nothing when the confirmation is cancelled', async () => {
+    test('deletes nothing when the confirmation is cancelled', async () => {
         await renderLibrary();
         fireEvent(await screen.findByText('Ferry'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
         await confirmDialog('Delete “Ferry”?', 'Cancel');
         expect(getVisibleTitles()).toEqual(['Ferry', 'Budget']);
     });
 
-    it('deletes every selected recording', async () => {
+    test('deletes every selected recording', async () => {
         const { app } = await renderLibrary();
         await pressControl('button', 'Select');
         await pressControl('button', 'Select all');
-        fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+        await pressControl('button', 'Delete');
         await confirmDialog('Delete the selected recordings?', 'Delete');
         expect(selectDeletedRecordings(app.store.getState())).toHaveLength(2);
     });
 
-    it('empties Recently deleted', async () => {
+    test('empties Recently deleted', async () => {
         const { app, ferry, budget } = await renderLibrary('/recently-deleted');
         act(() => app.deletion.moveToRecentlyDeleted([ferry.id]));
-        fireEvent.press(await screen.findByRole('button', { name: 'Delete all' }));
+        await pressControl('button', 'Delete all');
         await confirmDialog('Empty Recently deleted?', 'Delete permanently');
         expect(selectAllRecordings(app.store.getState())).toEqual([budget]);
     });
 });
 
 describe('search', () => {
-    it('opens a recording at the time of a snippet', async () => {
+    test('opens a recording at the time of a snippet', async () => {
         const { ferry } = await renderLibrary();
         fireEvent.changeText(screen.getByLabelText('Search titles and transcripts'), 'dredging');
         await pressControl('button', /dredging stopped/);
         expect(screen).toHavePathnameWithParams(`/recording/${ferry.id}?positionMs=5000`);
     });
 
-    it('says when nothing matches', async () => {
+    test('says when nothing matches', async () => {
         await renderLibrary();
         fireEvent.changeText(screen.getByLabelText('Search titles and transcripts'), 'zeppelin');
         expect(await screen.findByText('No results')).toBeVisible();
