@@ -1,5 +1,6 @@
 import { attempt } from 'es-toolkit';
 import * as fc from 'fast-check';
+import { randomBytes } from 'node:crypto';
 import { ProtocolError } from './errors';
 import { MessageAssembler, splitIntoFragments } from './fragments';
 
@@ -50,4 +51,12 @@ it('throws ProtocolError or stays within the limit for arbitrary fragments', () 
         return true;
     });
     fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 2000 });
+});
+
+it.each([10, 65_518, 70_000])('keeps the bytes of a body after a header of %i bytes', headerLength => {
+    const message = randomBytes(200_000);
+
+    const fragments = splitIntoFragments(message.subarray(0, headerLength), message.subarray(headerLength));
+
+    expect(Buffer.concat(fragments.map(fragment => fragment.subarray(1))).equals(message)).toBe(true);
 });

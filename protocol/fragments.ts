@@ -1,4 +1,5 @@
 import { concatBytes } from '~/utils/bytes';
+import { EMPTY_BYTES } from './cipher-state';
 import { ProtocolError } from './errors';
 
 /** Noise's limit of 65,535 bytes, less the tag and the flag byte. */
@@ -6,13 +7,16 @@ const MAX_FRAGMENT_BYTES = 65_518;
 const CONTINUATION_FLAG = 0;
 const FINAL_FLAG = 1;
 
-/** Splits an encoded message into transport plaintexts, each starting with its flag byte. */
-export function splitIntoFragments(message: Uint8Array): Uint8Array[] {
+/** Splits a message into transport plaintexts, each starting with its flag byte. Joining its two parts first would copy every chunk twice. */
+export function splitIntoFragments(encodedHeader: Uint8Array, body = EMPTY_BYTES): Uint8Array[] {
+    const messageLength = encodedHeader.length + body.length;
+    const getBodyOffset = (offset: number): number => Math.max(0, offset - encodedHeader.length);
     const fragments: Uint8Array[] = [];
-    for (let offset = 0; offset < message.length; offset += MAX_FRAGMENT_BYTES) {
+    for (let offset = 0; offset < messageLength; offset += MAX_FRAGMENT_BYTES) {
         const endOffset = offset + MAX_FRAGMENT_BYTES;
-        const flag = endOffset >= message.length ? FINAL_FLAG : CONTINUATION_FLAG;
-        fragments.push(concatBytes([Uint8Array.of(flag), message.subarray(offset, endOffset)]));
+        const flag = endOffset >= messageLength ? FINAL_FLAG : CONTINUATION_FLAG;
+        const bodyPart = body.subarray(getBodyOffset(offset), getBodyOffset(endOffset));
+        fragments.push(concatBytes([Uint8Array.of(flag), encodedHeader.subarray(offset, endOffset), bodyPart]));
     }
     return fragments;
 }

@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { ProtocolError } from './errors';
-import { decodeMessage, encodeMessage } from './message-codec';
+import { decodeMessage, encodeHeader } from './message-codec';
 import { headerSchema } from './messages';
 
 const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 500 };
@@ -12,18 +12,18 @@ function isDecodedOrRejected(bytes: Uint8Array) {
     return error === null || error instanceof ProtocolError;
 }
 
-it('encodes a big-endian header length, the JSON header and the body', () => {
-    expect(Buffer.from(encodeMessage({ type: 'ping' }, Uint8Array.of(7))).toString('latin1')).toBe('\x00\x00\x00\x0f{"type":"ping"}\x07');
+it('encodes a big-endian header length and the JSON header', () => {
+    expect(Buffer.from(encodeHeader({ type: 'ping' })).toString('latin1')).toBe('\x00\x00\x00\x0f{"type":"ping"}');
 });
 
 it('ignores unknown fields', () => {
-    expect(decodeMessage(encodeMessage({ type: 'unpair', reason: 'new field' }))).toEqual({ type: 'unpair', body: new Uint8Array() });
+    expect(decodeMessage(encodeHeader({ type: 'unpair', reason: 'new field' }))).toEqual({ type: 'unpair', body: new Uint8Array() });
 });
 
 it('reads null as an empty value in a result', () => {
     const header = { type: 'result', recordingId, revision: 1, summary: null, actionItems: null, speakers: null, speakerTurns: null };
 
-    expect(decodeMessage(encodeMessage(header))).toMatchObject({ summary: '', actionItems: [], speakers: {} });
+    expect(decodeMessage(encodeHeader(header))).toMatchObject({ summary: '', actionItems: [], speakers: {} });
 });
 
 it('accepts segments and bookmarks with fields of another implementation', () => {
@@ -31,11 +31,11 @@ it('accepts segments and bookmarks with fields of another implementation', () =>
     const bookmarks = [{ timeMs: 5, comment: null }];
     const metadata = { title: 'Interview', createdAt: '2027-01-08T10:00:00', durationMs: 10, language: null, segments, bookmarks };
 
-    expect(decodeMessage(encodeMessage({ type: 'update', recordingId, revision: 1, metadata }))).toMatchObject({ metadata });
+    expect(decodeMessage(encodeHeader({ type: 'update', recordingId, revision: 1, metadata }))).toMatchObject({ metadata });
 });
 
 it('removes control characters and direction overrides from a name', () => {
-    expect(decodeMessage(encodeMessage({ type: 'hello', name: '\u202eStudio\ndesktop', features: [] }))).toMatchObject({
+    expect(decodeMessage(encodeHeader({ type: 'hello', name: '\u202eStudio\ndesktop', features: [] }))).toMatchObject({
         name: 'Studio desktop',
     });
 });
@@ -47,11 +47,11 @@ it.each([
     ['a recordingId that is not a UUID', { type: 'verify', recordingId: '../other' }],
     ['a short digest', { type: 'complete', recordingId, sha256: 'abcd' }],
 ])('rejects %s', (_description, header) => {
-    expect(() => decodeMessage(encodeMessage(header))).toThrow(ProtocolError);
+    expect(() => decodeMessage(encodeHeader(header))).toThrow(ProtocolError);
 });
 
 it('rejects a header length beyond the message', () => {
-    expect(() => decodeMessage(encodeMessage({ type: 'ping' }).subarray(0, 10))).toThrow(ProtocolError);
+    expect(() => decodeMessage(encodeHeader({ type: 'ping' }).subarray(0, 10))).toThrow(ProtocolError);
 });
 
 it('throws only ProtocolError for arbitrary bytes', () => {
@@ -64,7 +64,7 @@ it('throws only ProtocolError for arbitrary values in the fields of each message
         return fc.record({ ...fields, type: fc.constant(entries.type.literal) });
     });
     fc.assert(
-        fc.property(fc.oneof(...headers), header => isDecodedOrRejected(encodeMessage(header))),
+        fc.property(fc.oneof(...headers), header => isDecodedOrRejected(encodeHeader(header))),
         PROPERTY_OPTIONS,
     );
 });

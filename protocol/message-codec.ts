@@ -1,17 +1,17 @@
 import { bytesToUtf8, createView, utf8ToBytes } from '@noble/ciphers/utils.js';
 import * as v from 'valibot';
 import { concatBytes } from '~/utils/bytes';
-import { EMPTY_BYTES } from './cipher-state';
 import { ProtocolError } from './errors';
 import { headerSchema, type Message, type MessageHeader } from './messages';
 
 const HEADER_LENGTH_BYTES = 4;
 
-export function encodeMessage(header: MessageHeader, body = EMPTY_BYTES): Uint8Array {
+/** Returns the part of a message that precedes its body: the header length and the JSON header. */
+export function encodeHeader(header: MessageHeader): Uint8Array {
     const headerBytes = utf8ToBytes(JSON.stringify(header));
     const lengthBytes = new Uint8Array(HEADER_LENGTH_BYTES);
     createView(lengthBytes).setUint32(0, headerBytes.length);
-    return concatBytes([lengthBytes, headerBytes, body]);
+    return concatBytes([lengthBytes, headerBytes]);
 }
 
 function parseHeader(headerBytes: Uint8Array): MessageHeader {

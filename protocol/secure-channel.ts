@@ -5,7 +5,7 @@ import { MessageAssembler, splitIntoFragments } from './fragments';
 import type { FrameConnection } from './frame-connection';
 import { encodeFrames } from './frames';
 import { MAX_UNADMITTED_MESSAGE_BYTES, PING_INTERVAL_MS } from './limits';
-import { decodeMessage, encodeMessage } from './message-codec';
+import { decodeMessage, encodeHeader } from './message-codec';
 import type { Message, MessageHeader } from './messages';
 import type { NoiseSession } from './noise-xx';
 
@@ -43,7 +43,7 @@ export class SecureChannel {
     async sendMessage(header: MessageHeader, body?: Uint8Array): Promise<void> {
         this.connection.throwIfClosed();
         this.cancelPingTimer();
-        const fragments = splitIntoFragments(encodeMessage(header, body));
+        const fragments = splitIntoFragments(encodeHeader(header), body);
         await this.connection.writeBytes(encodeFrames(fragments.map(fragment => this.session.sendCipher.encryptBytes(fragment))));
         this.restartPingTimer();
     }

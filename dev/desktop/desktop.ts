@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo, Server, Socket } from 'node:net';
 import type { DiscoveredService, SocketAddress } from '~/platform/network';
 import { MAX_MESSAGE_BYTES_TO_PHONE } from '~/protocol/limits';
-import { encodeMessage } from '~/protocol/message-codec';
+import { encodeHeader } from '~/protocol/message-codec';
 import type { ResultContent } from '~/protocol/messages';
 import type { ReadonlyObservable } from '~/utils/observable-value';
 import { createTcpConnection } from '../fakes/node/loopback-tcp-client';
@@ -61,7 +61,7 @@ export class Desktop {
         const { recordingId, phoneId } = key;
         const recording = this.context.archive.findRecording(key);
         if (!recording) throw new RangeError(`recordingId ${recordingId} is not in the archive`);
-        const byteCount = encodeMessage({ type: 'result', recordingId, revision: Number.MAX_SAFE_INTEGER, ...content }).length;
+        const byteCount = encodeHeader({ type: 'result', recordingId, revision: Number.MAX_SAFE_INTEGER, ...content }).length;
         if (byteCount > MAX_MESSAGE_BYTES_TO_PHONE)
             throw new RangeError(`Result length ${byteCount} exceeds the limit of ${MAX_MESSAGE_BYTES_TO_PHONE} bytes`);
         this.context.archive.saveResult(recording, content);
