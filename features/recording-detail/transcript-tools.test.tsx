@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PENDING_RESPONSE } from '~/dev/fakes/fake-system-recognizer';
 import {
     getSegmentTexts,
     longPressWord,
@@ -8,6 +9,7 @@ import {
     runSegmentAction,
     saveText,
 } from '~/dev/testing/recording-detail-driver';
+import { readSampleLine } from '~/dev/testing/synthetic-audio';
 import { selectBookmarks } from '~/store/bookmarks-slice';
 import { selectAllCorrections } from '~/store/corrections-slice';
 
@@ -105,6 +107,17 @@ describe('segments', () => {
         await saveText('Edit text', 'Thanks.');
         expect(await screen.findByText(/this line has changed/)).toBeOnTheScreen();
         expect(screen.getByDisplayValue('Thanks.')).toBeOnTheScreen();
+    });
+
+    test('cancels a pending retranscription when the user keeps an edit', async () => {
+        const { app, recordingId } = await openRecording({ segments: ['Ask Jon.'], audio: await readSampleLine(0) });
+        app.platform.systemRecognizer.queueResponses(PENDING_RESPONSE);
+        await act(() => app.transcription.retranscribe(recordingId, { language: 'en-US', engine: 'system', modelId: null }));
+        longPressWord(0, 'Jon');
+        await saveText('Replace with', 'Joan');
+        await pressButton('Keep editing');
+        await waitForSegmentTexts(['Ask Joan.']);
+        expect(app.store.getState().transcriptionJobs.ids).toEqual([]);
     });
 
     test('splits before the tapped word', async () => {
