@@ -14,7 +14,7 @@ export interface DownloadProgress {
 }
 
 /** One run of a download. A run that is aborted leaves files from which the next run continues. */
-export interface DownloadContext extends Pick<CoreServices, 'platform' | 'nativeQueueMutex'> {
+export interface DownloadContext extends Pick<CoreServices, 'platform' | 'persistence' | 'nativeQueueMutex'> {
     model: CatalogModel;
     paths: ModelPaths;
     signal: AbortSignal;

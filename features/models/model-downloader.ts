@@ -125,13 +125,13 @@ export class ModelDownloader {
 
     private scheduleDownloads(): void {
         for (const { id, state } of selectAllSpeechModels(this.core.store.getState())) {
-            if (state === 'downloading')
-                void this.queueMutex.runExclusive(() => this.getFileMutex(id).runExclusive(() => this.runDownload(id)));
+            if (state !== 'downloading') continue;
+            void this.queueMutex.runExclusive(() => this.getFileMutex(id).runExclusive(() => this.runDownload(id)));
         }
     }
 
     private async runDownload(modelId: string): Promise<void> {
-        const { platform, store, persistence } = this.core;
+        const { platform, store } = this.core;
         const model = this.findCatalogModel(modelId);
         if (!model || this.getSpeechModel(modelId)?.state !== 'downloading') return;
         const abortController = new AbortController();
@@ -141,8 +141,6 @@ export class ModelDownloader {
         // iOS suspends the app, and the download with it, when the screen locks.
         const releaseWakeLock = platform.systemUi.keepScreenAwake();
         try {
-            // Files without a committed row are deleted at the next start.
-            await persistence.waitForCommit();
             await installModel(context);
             if (context.signal.aborted) return;
             // Before the state change, which queues the recordings that were waiting for a model.
@@ -161,9 +159,10 @@ export class ModelDownloader {
     }
 
     private createContext(model: CatalogModel, abortController: AbortController): DownloadContext {
-        const { platform, nativeQueueMutex } = this.core;
+        const { platform, persistence, nativeQueueMutex } = this.core;
         return {
             platform,
+            persistence,
             nativeQueueMutex,
             model,
             paths: getModelPaths(model.id),

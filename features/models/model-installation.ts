@@ -28,6 +28,17 @@ async function checkFreeSpace(context: DownloadContext): Promise<void> {
         throw new ModelDownloadError('storage-full', `freeBytes ${freeBytes} is below requiredBytes ${requiredBytes}`);
 }
 
+/** Files without a committed row are deleted at the next start. */
+async function commitModelRow(context: DownloadContext): Promise<void> {
+    try {
+        await context.persistence.waitForCommit();
+    } catch (error) {
+        // A full disk also fails the transaction.
+        await checkFreeSpace(context);
+        throw error;
+    }
+}
+
 async function verifyChecksum({ platform, model, paths, reportProgress }: DownloadContext): Promise<void> {
     reportProgress({ phase: 'verifying', fraction: 0 });
     const sha256 = await platform.files.computeSha256(paths.archivePath);
@@ -81,6 +92,7 @@ async function installArchive(context: DownloadContext): Promise<void> {
 export async function installModel(context: DownloadContext): Promise<void> {
     const { model, paths } = context;
     const { files } = context.platform;
+    await commitModelRow(context);
     if (!(await isModelInstalled(files, model))) {
         await files.deletePath(paths.stagingDirectory);
         await files.deletePath(paths.installedDirectory);
