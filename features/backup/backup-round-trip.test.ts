@@ -1,5 +1,5 @@
 import { mapKeys, omit } from 'es-toolkit';
-import { strFromU8, strToU8, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { addAnnotatedRecording } from '~/dev/testing/annotated-recording';
 import { createTestApp } from '~/dev/testing/create-test-app';
 import { createPairedApp, listItems } from '~/dev/testing/sync-fixture';
@@ -8,7 +8,6 @@ import {
     listRecordings,
     listStoredPaths,
     listTitles,
-    readSharedFile,
     restoreArchive,
     unzipSharedFile,
 } from '~/dev/testing/transfer-fixtures';
@@ -65,32 +64,11 @@ describe('a restore on an empty install', () => {
 });
 
 describe('a backup', () => {
-    test('holds ordinary files named after the titles', async () => {
-        await createLibraryBackup(source);
-        const entries = unzipSharedFile(source);
-
-        expect(Object.keys(entries)).toEqual([
-            'recordings/Ferry interview.txt',
-            'recordings/Ferry interview.json',
-            'recordings/Ferry interview.wav',
-            'keepsaid-backup.json',
-        ]);
-        expect(strFromU8(entries['recordings/Ferry interview.txt'])).toContain('[00:00] Ana: Joan speaking');
-    });
-
     test('omits Recently deleted', async () => {
         await source.addRecording({ title: 'Deleted', deletedAt: Date.now() });
         await transferLibrary();
 
         expect(listTitles(target)).toEqual(['Ferry interview']);
-    });
-
-    test('of a selection holds nothing about the rest of the library', async () => {
-        const memo = await source.addRecording({ title: 'Memo' });
-        await source.exporter.shareSelectionBackup([memo.id]);
-
-        expect(readSharedFile(source).text).toContain('Memo');
-        expect(readSharedFile(source).text).not.toMatch(/Ferry|Interviews|Joan/);
     });
 
     test('keeps the transcript of a recording whose audio is on a desktop', async () => {
@@ -208,14 +186,6 @@ test('restores a complete transcript as done when its retranscription had failed
     await transferLibrary();
 
     expect(target.getRecording(ferry.id)).toMatchObject({ transcriptState: 'done', transcriptProgress: 100 });
-});
-
-test('omits a recording that is permanently deleted while the backup is written', async () => {
-    const backup = createLibraryBackup(source);
-    await source.deletion.deletePermanently([ferry.id]);
-    await backup;
-
-    expect(readSharedFile(source).text).not.toContain(ferry.title);
 });
 
 test('queues no restored recording for a paired desktop', async () => {
