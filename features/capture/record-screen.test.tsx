@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { createCaptureApp, getBookmarkOffsets, getCaptureState, recordAudio } from '~/dev/testing/capture-fixtures';
 import type { TestApp } from '~/dev/testing/create-test-app';
+import { pressControl } from '~/dev/testing/press-control';
 import { renderApp } from '~/dev/testing/render-app';
-
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderRecordScreen(prepareApp?: (app: TestApp) => unknown, url = '/record') {
     const app = await createCaptureApp();
@@ -25,7 +22,7 @@ describe('idle', () => {
     test('starts recording with one tap', async () => {
         const app = await renderRecordScreen();
 
-        await pressButton('Start recording');
+        await pressControl('button', 'Start recording');
         await screen.findByRole('button', { name: 'Stop' });
 
         expect(app.platform.recorder.getStatus().isRecording).toBe(true);
@@ -34,7 +31,7 @@ describe('idle', () => {
     test('replaces the record button with a link to the system settings when the microphone is denied', async () => {
         const app = await renderRecordScreen(({ platform }) => (platform.permissions.microphoneStatus = 'denied'));
 
-        await pressButton('Open Settings');
+        await pressControl('button', 'Open Settings');
 
         expect(app.platform.permissions.settingsOpenCount).toBe(1);
         expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull();
@@ -59,11 +56,11 @@ describe('idle', () => {
 
     test('offers Retry after a failed start', async () => {
         const app = await renderRecordScreen(({ platform }) => (platform.recorder.startError = new Error('Microphone is busy')));
-        await pressButton('Start recording');
-        await screen.findByText(/Recording could not start/);
+        await pressControl('button', 'Start recording');
+        await screen.findByText(app.i18n.t('captureProblem.startFailed'));
 
         app.platform.recorder.startError = null;
-        await pressButton('Retry');
+        await pressControl('button', 'Retry');
 
         expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
     });
@@ -81,8 +78,8 @@ describe('running capture', () => {
     test('counts the bookmarks on the Mark button', async () => {
         await renderRunningCapture();
 
-        await pressButton('Mark');
-        await pressButton('Mark');
+        await pressControl('button', 'Mark');
+        await pressControl('button', 'Mark');
 
         expect(screen.getByRole('button', { name: 'Mark' })).toHaveTextContent(/2$/);
     });
@@ -90,7 +87,7 @@ describe('running capture', () => {
     test('replaces Pause and Mark with Resume while paused', async () => {
         await renderRunningCapture();
 
-        await pressButton('Pause');
+        await pressControl('button', 'Pause');
 
         expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: /^(Pause|Mark)$/ })).toBeNull();
@@ -108,7 +105,7 @@ describe('running capture', () => {
         const { app, recordingId } = await renderRunningCapture();
         app.platform.recorder.endPart('error');
 
-        await pressButton('Retry');
+        await pressControl('button', 'Retry');
         await screen.findByRole('button', { name: 'Pause' });
 
         expect(getCaptureState(app).recordingId).toBe(recordingId);
@@ -117,7 +114,7 @@ describe('running capture', () => {
     test('opens the recording on Stop', async () => {
         const { recordingId } = await renderRunningCapture();
 
-        await pressButton('Stop');
+        await pressControl('button', 'Stop');
         await screen.findByTestId('recording-title');
 
         expect(screen).toHavePathname(`/recording/${recordingId}`);
@@ -126,11 +123,11 @@ describe('running capture', () => {
     test('lists audio that could not be merged until Retry saves it', async () => {
         const { app, recordingId } = await renderRunningCapture();
         app.platform.files.isDiskFull = true;
-        await pressButton('Stop');
+        await pressControl('button', 'Stop');
         await screen.findByText(/The audio is safe, but there is no room/);
 
         app.platform.files.isDiskFull = false;
-        await pressButton('Retry');
+        await pressControl('button', 'Retry');
         await screen.findByText('A recording was recovered and is in your library.');
 
         expect(app.getRecording(recordingId).recState).toBe('saved');
@@ -141,8 +138,8 @@ test('announces the start and the stop to screen readers', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
     await renderRecordScreen();
 
-    await pressButton('Start recording');
-    await pressButton('Stop');
+    await pressControl('button', 'Start recording');
+    await pressControl('button', 'Stop');
     await screen.findByRole('button', { name: 'Start recording' });
 
     expect(announce.mock.calls.slice(0, 2)).toEqual([['Recording started'], ['Recording stopped']]);
@@ -152,7 +149,7 @@ describe('recording bar', () => {
     test('leads back from a screen above the tabs', async () => {
         await renderRunningCapture('/recently-deleted');
 
-        await pressButton(/Return to the recording/);
+        await pressControl('button', /Return to the recording/);
         await screen.findByRole('button', { name: 'Stop' });
 
         expect(screen).toHavePathname('/record');
@@ -161,7 +158,7 @@ describe('recording bar', () => {
     test('adds a bookmark from the library', async () => {
         const { app, recordingId } = await renderRunningCapture('/');
 
-        await pressButton('Mark');
+        await pressControl('button', 'Mark');
 
         expect(getBookmarkOffsets(app, recordingId)).toEqual([5100]);
     });
