@@ -72,6 +72,7 @@ html .text-right {
 }
 
 /* Tailwind's base styles would override placeholderTextColor. */
+html[dir] :is(input, textarea):placeholder-shown,
 html[dir] :is(input, textarea)::placeholder {
     color: var(--placeholderTextColor);
 }

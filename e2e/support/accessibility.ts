@@ -6,5 +6,5 @@ export async function listSeriousFindings(page: Page) {
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));
 }
