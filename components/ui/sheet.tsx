@@ -5,9 +5,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '~/hooks/use-back-button';
-import { useConfirmation } from './confirmation';
 import { ModalPortal } from './modal-portal';
 import { Text } from './text';
+import { useCloseRequest } from './use-close-request';
 
 const TRANSITION_MS = 180;
 const MAX_SHEET_WIDTH = 600;
@@ -37,21 +37,10 @@ function SheetBackground(): ReactNode {
     return <View className="absolute inset-0 rounded-t-sheet bg-surface" />;
 }
 
-function OpenSheet({ onClose, title, isTitleHidden, titleAccessory, hasUnsavedChanges, children }: SheetProps): ReactNode {
+function OpenSheet({ onClose, title, isTitleHidden, titleAccessory, hasUnsavedChanges = false, children }: SheetProps): ReactNode {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
-    const confirmAction = useConfirmation();
-
-    async function requestClose(): Promise<void> {
-        const discardRequest = {
-            title: t('common.discardTitle'),
-            confirmLabel: t('actions.discard'),
-            cancelLabel: t('common.keepEditing'),
-            isDestructive: true,
-        };
-        if (!hasUnsavedChanges || (await confirmAction(discardRequest))) onClose();
-    }
-
+    const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
     useBackButton(true, requestClose);
 
     return (

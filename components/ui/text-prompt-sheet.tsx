@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 import { Button, ButtonRow } from './button';
 import { Sheet, type SheetVisibilityProps } from './sheet';
 import { TextField } from './text-field';
+import { useCloseRequest } from './use-close-request';
 
 interface TextPromptSheetProps extends SheetVisibilityProps {
     title: string;
@@ -38,6 +39,8 @@ function OpenTextPromptSheet({
     const [error, setError] = useState<string | null>(null);
     const value = text.trim();
     const canSubmit = isEmptyAllowed || value !== '';
+    const hasUnsavedChanges = text !== initialValue;
+    const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
 
     function changeText(newText: string): void {
         setText(newText);
@@ -54,7 +57,7 @@ function OpenTextPromptSheet({
     }
 
     return (
-        <Sheet isOpen onClose={onClose} title={title} hasUnsavedChanges={text !== initialValue}>
+        <Sheet isOpen onClose={onClose} title={title} hasUnsavedChanges={hasUnsavedChanges}>
             <TextField
                 autoFocus
                 label={label}
@@ -66,7 +69,7 @@ function OpenTextPromptSheet({
                 {...inputProps}
             />
             <ButtonRow>
-                <Button variant="secondary" label={t('actions.cancel')} onPress={onClose} />
+                <Button variant="secondary" label={t('actions.cancel')} onPress={requestClose} />
                 <Button label={submitLabel ?? t('actions.save')} disabled={!canSubmit} onPress={submitValue} />
             </ButtonRow>
         </Sheet>

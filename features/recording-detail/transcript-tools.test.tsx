@@ -229,3 +229,12 @@ test('shows a saved note above the transcript', async () => {
     await saveText('Note', 'Call back on Friday');
     expect(await screen.findByRole('button', { name: 'Call back on Friday' })).toBeOnTheScreen();
 });
+
+test('keeps a typed note when the user declines to discard it on Cancel', async () => {
+    await openRecording(INTERVIEW);
+    await runRecordingAction('Note');
+    fireEvent.changeText(await screen.findByDisplayValue(''), 'Call back on Friday');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+    expect(screen.getByDisplayValue('Call back on Friday')).toBeOnTheScreen();
+});

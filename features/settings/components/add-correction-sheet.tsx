@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '~/components/ui/button';
 import { Sheet } from '~/components/ui/sheet';
 import { Text } from '~/components/ui/text';
 import { TextField } from '~/components/ui/text-field';
+import { useCloseRequest } from '~/components/ui/use-close-request';
 import { useAppSelector } from '~/store/hooks';
 import { selectTranscriptLanguage } from '~/store/settings-slice';
 import { recordCorrection } from '../../corrections/record-correction';
@@ -20,6 +21,8 @@ export function AddCorrectionSheet({ onClose }: { onClose(): void }): ReactNode 
     const [originalText, setOriginalText] = useState('');
     const [replacementText, setReplacementText] = useState('');
     const [hasSubmitted, setHasSubmitted] = useState(false);
+    const hasUnsavedChanges = originalText !== '' || replacementText !== '';
+    const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
 
     const validatePresence = (text: string): string | null => (text === '' ? t('vocabulary.required') : null);
     const originalError = validatePresence(originalText);
@@ -33,7 +36,7 @@ export function AddCorrectionSheet({ onClose }: { onClose(): void }): ReactNode 
     }
 
     return (
-        <Sheet isOpen onClose={onClose} title={t('vocabulary.add')} hasUnsavedChanges={originalText !== '' || replacementText !== ''}>
+        <Sheet isOpen onClose={onClose} title={t('vocabulary.add')} hasUnsavedChanges={hasUnsavedChanges}>
             <TextField
                 {...PHRASE_INPUT_PROPS}
                 autoFocus
@@ -52,7 +55,7 @@ export function AddCorrectionSheet({ onClose }: { onClose(): void }): ReactNode 
                 {t('vocabulary.appliesTo', { language: formatLanguageName(language) })}
             </Text>
             <ButtonRow>
-                <Button variant="secondary" label={t('actions.cancel')} onPress={onClose} />
+                <Button variant="secondary" label={t('actions.cancel')} onPress={requestClose} />
                 <Button label={t('actions.add')} onPress={submitCorrection} />
             </ButtonRow>
         </Sheet>
