@@ -116,6 +116,37 @@ describe('RetranscribeSheet', () => {
         expect(app.platform.modelRuntime.modelEvents).toEqual([{ type: 'load', modelId: 'whisper-base' }]);
     });
 
+    async function openSheetForAllRecordings(app) {
+        renderApp(app, '/');
+        await pressControl('button', 'Select');
+        await pressControl('button', 'Select all');
+        await pressControl('button', 'Transcribe again');
+    }
+
+    test('queues every selected recording that has audio', async () => {
+        const app = await createTestApp();
+        app.platform.systemRecognizer.queueResponses(PENDING_RESPONSE);
+        const first = await app.addRecording({ audio: await readSampleLine(0), segments: ['First'] });
+        const second = await app.addRecording({ audio: await readSampleLine(1), segments: ['Second'] });
+        await app.addRecording({ audioPath: null, localAudioRemoved: true, segments: ['Third'] });
+        await openSheetForAllRecordings(app);
+
+        await pressControl('button', 'Transcribe');
+
+        await waitFor(() => expect(new Set(app.store.getState().transcriptionJobs.ids)).toEqual(new Set([first.id, second.id])));
+    });
+
+    test('asks when one of the selected recordings has edits', async () => {
+        const app = await createTestApp();
+        await app.addRecording({ createdAt: 2000, segments: ['Original text'] });
+        await app.addRecording({ createdAt: 1000, segments: [{ text: 'Edited text', edited: true }] });
+        await openSheetForAllRecordings(app);
+
+        await pressControl('button', 'Transcribe');
+
+        expect(await screen.findByText('Replace your edits?')).toBeOnTheScreen();
+    });
+
     test('asks before replacing edits', async () => {
         const app = await createTestApp();
         const recording = await openSheet(app, { text: 'Edited text', edited: true });

@@ -8,12 +8,10 @@ import { Button, ButtonRow } from '~/components/ui/button';
 import { Divider } from '~/components/ui/card';
 import { useConfirmation } from '~/components/ui/confirmation';
 import { NavigationRow } from '~/components/ui/list-row';
-import { Sheet, type SheetVisibilityProps } from '~/components/ui/sheet';
+import { Sheet } from '~/components/ui/sheet';
 import { Text } from '~/components/ui/text';
 import type { Recording } from '~/data/tables/recordings';
 import { DEFAULT_SPEAKER_KEY, type Segment } from '~/data/tables/segments';
-import { useAppSelector } from '~/store/hooks';
-import { selectRecording } from '~/store/recordings-slice';
 import { useFormatters } from '../../interface-language/use-formatters';
 import { useServices } from '../../services-context';
 import { createEnginePreference, type EnginePreference } from '../engine-selection';
@@ -22,18 +20,24 @@ import { EngineOptions } from './engine-options';
 import { MissingEngineBanner } from './missing-engine-banner';
 import { SheetLanguagePicker } from './sheet-language-picker';
 
-interface RetranscribeFormProps {
-    recordingId: string;
+interface RetranscribeSheetProps {
+    /** Must not be empty. */
+    recordings: Recording[];
+    onClose(): void;
+    /** Called after onClose when the user has confirmed the request. */
+    onSubmitted?(): void;
+}
+
+interface RetranscribeFormProps extends RetranscribeSheetProps {
     language: string;
     onChangeLanguage(): void;
-    onClose(): void;
 }
 
 function hasEdits(segments: Segment[]): boolean {
     return segments.some(segment => segment.edited || segment.speakerKey !== DEFAULT_SPEAKER_KEY);
 }
 
-function RetranscribeForm({ recordingId, language, onChangeLanguage, onClose }: RetranscribeFormProps): ReactNode {
+function RetranscribeForm({ recordings, language, onChangeLanguage, onClose, onSubmitted }: RetranscribeFormProps): ReactNode {
     const { t } = useTranslation();
     const { formatLanguageName } = useFormatters();
     const { transcription, transcripts } = useServices();
@@ -42,9 +46,16 @@ function RetranscribeForm({ recordingId, language, onChangeLanguage, onClose }: 
     const [isSubmitting, setIsSubmitting] = useState(false);
     const choice = useEngineChoice(language, preference);
 
+    /** Reads one transcript at a time, because a selection can be the whole library. An unreadable transcript counts as edited. */
+    async function hasEditedTranscript(): Promise<boolean> {
+        for (const { id } of recordings) {
+            if (await transcripts.readSegments(id).then(hasEdits, () => true)) return true;
+        }
+        return false;
+    }
+
     async function confirmReplacement(): Promise<boolean> {
-        const mayHaveEdits = await transcripts.readSegments(recordingId).then(hasEdits, () => true);
-        if (!mayHaveEdits) return true;
+        if (!(await hasEditedTranscript())) return true;
         return confirmAction({
             title: t('retranscribe.replaceTitle'),
             message: t('retranscribe.replaceMessage'),
@@ -59,10 +70,9 @@ function RetranscribeForm({ recordingId, language, onChangeLanguage, onClose }: 
         setIsSubmitting(false);
         if (!isConfirmed) return;
         onClose();
-        await transcription.retranscribe(recordingId, {
-            language,
-            ...createEnginePreference(choice?.engine === 'model' ? choice.model.id : null),
-        });
+        onSubmitted?.();
+        const options = { language, ...createEnginePreference(choice?.engine === 'model' ? choice.model.id : null) };
+        await Promise.all(recordings.map(({ id }) => transcription.retranscribe(id, options)));
     }
 
     function openModels(): void {
@@ -96,9 +106,10 @@ function RetranscribeForm({ recordingId, language, onChangeLanguage, onClose }: 
     );
 }
 
-function OpenRetranscribeSheet({ recording, onClose }: { recording: Recording; onClose(): void }): ReactNode {
+/** Open while it is mounted. It starts at the language of the first recording. */
+export function RetranscribeSheet({ recordings, onClose, onSubmitted }: RetranscribeSheetProps): ReactNode {
     const { t } = useTranslation();
-    const [language, setLanguage] = useState(recording.language);
+    const [language, setLanguage] = useState(recordings[0].language);
     const [isPickingLanguage, setIsPickingLanguage] = useState(false);
 
     function selectLanguage(languageTag: string): void {
@@ -112,17 +123,13 @@ function OpenRetranscribeSheet({ recording, onClose }: { recording: Recording; o
                 <SheetLanguagePicker selectedTag={language} onSelect={selectLanguage} />
             ) : (
                 <RetranscribeForm
-                    recordingId={recording.id}
+                    recordings={recordings}
                     language={language}
                     onChangeLanguage={() => setIsPickingLanguage(true)}
                     onClose={onClose}
+                    onSubmitted={onSubmitted}
                 />
             )}
         </Sheet>
     );
-}
-
-export function RetranscribeSheet({ recordingId, isOpen, onClose }: SheetVisibilityProps & { recordingId: string }): ReactNode {
-    const recording = useAppSelector(state => selectRecording(state, recordingId));
-    return isOpen && recording ? <OpenRetranscribeSheet recording={recording} onClose={onClose} /> : null;
 }

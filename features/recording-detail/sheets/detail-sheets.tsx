@@ -16,7 +16,7 @@ export function DetailSheets({ request, ...sheetProps }: DetailSheetProps & { re
         <>
             <RecordingActionsSheet {...sheetProps} isOpen={request?.kind === 'recording-actions'} />
             {request?.kind === 'export' && <ExportSheet isOpen recordingIds={[recording.id]} onClose={onClose} />}
-            {request?.kind === 'retranscribe' && <RetranscribeSheet isOpen recordingId={recording.id} onClose={onClose} />}
+            {request?.kind === 'retranscribe' && <RetranscribeSheet recordings={[recording]} onClose={onClose} />}
             {request?.kind === 'bookmarks' && <BookmarksSheet {...sheetProps} />}
             {request?.kind === 'note' && <NoteSheet {...sheetProps} />}
             {request?.kind === 'speakers' && <SpeakersSheet {...sheetProps} />}
