@@ -1,4 +1,4 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,9 @@ import { EmptyState } from '~/components/ui/empty-state';
 import { useAppSelector } from '~/store/hooks';
 import { selectRecording } from '~/store/recordings-slice';
 import { RecordingDetail } from './components/recording-detail';
+
+/** From iOS 26 the back swipe starts anywhere by default, where it competes with a drag on the scrubber. This confines it to the edge. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Returns null for a missing or malformed parameter, which a link from another app can contain. */
 function parsePositionMs(parameter: string | undefined): number | null {
@@ -26,8 +29,14 @@ export function RecordingDetailScreen(): ReactNode {
         }, [isDeleted]),
     );
 
-    if (recording?.recState === 'saved')
-        return <RecordingDetail key={id} recording={recording} initialPositionMs={parsePositionMs(positionMs)} />;
+    if (recording?.recState === 'saved') {
+        return (
+            <>
+                <Stack.Screen options={SCREEN_OPTIONS} />
+                <RecordingDetail key={id} recording={recording} initialPositionMs={parsePositionMs(positionMs)} />
+            </>
+        );
+    }
     return (
         <Screen>
             <StackHeader />
