@@ -25,8 +25,7 @@ const SKIP_INTERVAL_MS = 15_000;
 
 interface PlayerProps {
     recording: Recording;
-    /** Called after the user seeks or starts playback. */
-    onNavigate(): void;
+    onPlayOrSeek(): void;
     onAddBookmark(): void;
 }
 
@@ -44,7 +43,7 @@ function SkipButton({ icon, label, onPress }: { icon: LucideIcon; label: string;
 }
 
 /** The timeline and the transport controls, which run left to right in every language. */
-export function Player({ recording: { id: recordingId, durationMs }, onNavigate, onAddBookmark }: PlayerProps): ReactNode {
+export function Player({ recording: { id: recordingId, durationMs }, onPlayOrSeek, onAddBookmark }: PlayerProps): ReactNode {
     const { t } = useTranslation();
     const { playback } = useServices();
     const bookmarks = useAppSelector(state => selectBookmarks(state, recordingId));
@@ -55,15 +54,15 @@ export function Player({ recording: { id: recordingId, durationMs }, onNavigate,
     const seekTo = useCallback(
         (positionMs: number) => {
             void playback.seekTo(recordingId, positionMs);
-            onNavigate();
+            onPlayOrSeek();
         },
-        [playback, recordingId, onNavigate],
+        [playback, recordingId, onPlayOrSeek],
     );
 
     function togglePlayback(): void {
         if (isPlaying) return playback.pausePlayback();
         void playback.playRecording(recordingId);
-        onNavigate();
+        onPlayOrSeek();
     }
 
     return (

@@ -18,7 +18,7 @@ import { useAddBookmark } from '../hooks/use-add-bookmark';
 interface PlayerDockProps {
     recording: Recording;
     audioAvailability: AudioAvailability;
-    onNavigate(): void;
+    onPlayOrSeek(): void;
 }
 
 function MissingAudioPanel(): ReactNode {
@@ -36,7 +36,7 @@ function MissingAudioPanel(): ReactNode {
     );
 }
 
-export function PlayerDock({ recording, audioAvailability, onNavigate }: PlayerDockProps): ReactNode {
+export function PlayerDock({ recording, audioAvailability, onPlayOrSeek }: PlayerDockProps): ReactNode {
     const { t } = useTranslation();
     const { notices } = useServices();
     const insets = useSafeAreaInsets();
@@ -50,7 +50,7 @@ export function PlayerDock({ recording, audioAvailability, onNavigate }: PlayerD
     return (
         <BottomBar className="rounded-t-sheet bg-surface px-5" style={[FLOATING_SHADOW, { paddingBottom: Math.max(insets.bottom, 16) }]}>
             {audioAvailability === 'available' ? (
-                <Player recording={recording} onNavigate={onNavigate} onAddBookmark={addBookmarkWithNotice} />
+                <Player recording={recording} onPlayOrSeek={onPlayOrSeek} onAddBookmark={addBookmarkWithNotice} />
             ) : (
                 <View className="pt-4">
                     {audioAvailability === 'removed' ? <RemovedAudioPanel recordingId={recording.id} /> : <MissingAudioPanel />}

@@ -99,7 +99,7 @@ export function RecordingDetail({ recording, initialPositionMs }: RecordingDetai
                 )}
                 {segments.length > 0 && <FollowButton recordingId={recordingId} follower={follower} />}
             </View>
-            <PlayerDock recording={recording} audioAvailability={audioAvailability} onNavigate={startFollowing} />
+            <PlayerDock recording={recording} audioAvailability={audioAvailability} onPlayOrSeek={startFollowing} />
             <DetailSheets
                 {...commonProps}
                 request={sheetRequest}

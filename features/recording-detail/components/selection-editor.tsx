@@ -2,12 +2,11 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DirectionView } from '~/components/ui/direction-view';
+import { DirectionView, getLanguageDirection } from '~/components/ui/direction-view';
 import { HighlightedText } from '~/components/ui/highlighted-text';
 import { IconButton } from '~/components/ui/icon-button';
 import { Text } from '~/components/ui/text';
 import { listSpokenTokens } from '~/features/corrections/tokens';
-import { isRtlLanguage } from '~/i18n/languages';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 import { isUnspacedCharacter } from '~/utils/unspaced-scripts';
 import { toggleToken } from '../editing/word-selection';
@@ -34,7 +33,7 @@ export function SelectionEditor({ text, language, initialSelection, selection, o
 
     if (!isPickerVisible) {
         const context = getSelectionContext(text, selection);
-        const direction = isRtlLanguage(language) ? 'rtl' : 'ltr';
+        const direction = getLanguageDirection(language);
         return (
             <DirectionView direction={direction} className="-my-1.5 flex-row items-center">
                 <HighlightedText

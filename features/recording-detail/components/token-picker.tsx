@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { DirectionView } from '~/components/ui/direction-view';
+import { DirectionView, getLanguageDirection } from '~/components/ui/direction-view';
 import { Text } from '~/components/ui/text';
 import type { Token } from '~/features/corrections/tokens';
-import { isRtlLanguage } from '~/i18n/languages';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 
 interface TokenPickerProps {
@@ -21,7 +20,7 @@ interface TokenPickerProps {
 /** Shows each word, or each character of a script without spaces, as a touch target. */
 export function TokenPicker({ text, language, tokens, selection, disabledToken, onPressToken }: TokenPickerProps): ReactNode {
     return (
-        <DirectionView direction={isRtlLanguage(language) ? 'rtl' : 'ltr'} className="flex-row flex-wrap gap-1.5">
+        <DirectionView direction={getLanguageDirection(language)} className="flex-row flex-wrap gap-1.5">
             {tokens.map(token => {
                 const isSelected = selection && hasOverlap(token, selection);
                 return (

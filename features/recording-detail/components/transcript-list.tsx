@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { getLanguageDirection } from '~/components/ui/direction-view';
 import type { Recording } from '~/data/tables/recordings';
 import { useFormatters } from '~/features/interface-language/use-formatters';
 import { useServices } from '~/features/services-context';
-import { isRtlLanguage } from '~/i18n/languages';
 import type { PlaybackFollower } from '../hooks/use-follow-playback';
 import type { Transcript } from '../hooks/use-transcript';
 import type { TranscriptSearch } from '../hooks/use-transcript-search';
@@ -12,9 +12,9 @@ import type { OpenSheet } from '../sheets/sheet-request';
 import { findActiveItemIndex, type TranscriptItem } from '../transcript/transcript-items';
 import type { TranscriptScroller } from '../transcript/transcript-scroller';
 import { InterruptionMarker } from './interruption-marker';
-import { RecordingSummary } from './recording-summary';
 import { SegmentRow } from './segment-row';
 import { TranscriptFooter } from './transcript-footer';
+import { TranscriptHeader } from './transcript-header';
 
 interface TranscriptListProps {
     scroller: TranscriptScroller;
@@ -50,7 +50,7 @@ export function TranscriptList(props: TranscriptListProps): ReactNode {
                 activeUntilMs={item.activeUntilMs}
                 hasBookmark={item.hasBookmark}
                 speakerName={formatSpeakerName(item.segment.speakerKey, recording.speakerNames)}
-                direction={isRtlLanguage(recording.language) ? 'rtl' : 'ltr'}
+                direction={getLanguageDirection(recording.language)}
                 hasAudio={hasAudio}
                 query={search.query}
                 currentMatch={search.currentMatch?.itemIndex === index ? search.currentMatch : undefined}
@@ -72,7 +72,7 @@ export function TranscriptList(props: TranscriptListProps): ReactNode {
             keyboardShouldPersistTaps="handled"
             onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
             onScrollBeginDrag={handleDragStart}
-            ListHeaderComponent={<RecordingSummary recording={recording} onOpenSheet={onOpenSheet} />}
+            ListHeaderComponent={<TranscriptHeader recording={recording} onOpenSheet={onOpenSheet} />}
             ListFooterComponent={
                 <TranscriptFooter recording={recording} transcript={transcript} hasAudio={hasAudio} onOpenSheet={onOpenSheet} />
             }

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { Banner } from '~/components/ui/banner';
 import { Card } from '~/components/ui/card';
-import { DirectionView, type Direction } from '~/components/ui/direction-view';
+import { DirectionView, getLanguageDirection, type Direction } from '~/components/ui/direction-view';
 import { Icon } from '~/components/ui/icon';
 import { Text } from '~/components/ui/text';
 import type { Segment } from '~/data/tables/segments';
 import { useServices } from '~/features/services-context';
 import { useObservable } from '~/hooks/use-observable';
-import { isRtlLanguage } from '~/i18n/languages';
 import { selectBookmarks } from '~/store/bookmarks-slice';
 import { useAppSelector } from '~/store/hooks';
 import { selectRecording } from '~/store/recordings-slice';
@@ -32,7 +31,7 @@ interface LiveSegmentProps {
 function LiveSegment({ segment, direction, isLatest, hasBookmark }: LiveSegmentProps): ReactNode {
     const { t } = useTranslation();
     return (
-        <View>
+        <DirectionView direction={direction}>
             <View className="flex-row items-center gap-1">
                 <Text variant="caption" color="text-secondary" isTabular>
                     {formatTimecode(segment.startMs)}
@@ -43,12 +42,10 @@ function LiveSegment({ segment, direction, isLatest, hasBookmark }: LiveSegmentP
                     </View>
                 )}
             </View>
-            <DirectionView direction={direction}>
-                <Text variant="transcript" color={isLatest ? 'text' : 'text-secondary'} style={{ writingDirection: direction }}>
-                    {segment.text}
-                </Text>
-            </DirectionView>
-        </View>
+            <Text variant="transcript" color={isLatest ? 'text' : 'text-secondary'} style={{ writingDirection: direction }}>
+                {segment.text}
+            </Text>
+        </DirectionView>
     );
 }
 
@@ -94,7 +91,7 @@ export function LiveTranscriptCard({ recordingId }: { recordingId: string }): Re
     const liveState = useObservable(useServices().transcription.liveState);
     const bookmarks = useAppSelector(state => selectBookmarks(state, recordingId));
     const language = useAppSelector(state => selectRecording(state, recordingId)?.language);
-    const direction = language && isRtlLanguage(language) ? 'rtl' : 'ltr';
+    const direction = language ? getLanguageDirection(language) : 'ltr';
     const hasFailed = liveState?.status === 'failed' || hasLoadFailed;
     const hasBookmarkBetween = (startMs: number, endMs = Infinity): boolean =>
         bookmarks.some(({ offsetMs }) => offsetMs >= startMs && offsetMs < endMs);

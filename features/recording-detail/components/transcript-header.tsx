@@ -30,7 +30,7 @@ function NotePreview({ note, onPress }: { note: string; onPress(): void }): Reac
 }
 
 /** Everything above the transcript: the editable title, the metadata, the note and the transcription status. */
-export function RecordingSummary({ recording, onOpenSheet }: { recording: Recording; onOpenSheet: OpenSheet }): ReactNode {
+export function TranscriptHeader({ recording, onOpenSheet }: { recording: Recording; onOpenSheet: OpenSheet }): ReactNode {
     const { t } = useTranslation();
     const { clock } = useServices().platform;
     const { formatLanguageName, formatShortDay, formatTime } = useFormatters();
