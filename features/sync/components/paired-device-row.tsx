@@ -58,7 +58,7 @@ export function PairedDeviceRow({ device }: { device: PairedDevice }): ReactNode
                 </View>
             </View>
             {status === 'removed' ? (
-                <Button variant="muted" size="small" label={t('actions.clear')} onPress={() => sync.unpairDevice(device.id)} />
+                <Button variant="muted" size="small" label={t('audioRemoval.confirm')} onPress={() => sync.unpairDevice(device.id)} />
             ) : (
                 <IconButton
                     icon={Ellipsis}
