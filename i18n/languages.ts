@@ -38,6 +38,10 @@ export function resolveInterfaceLanguage(languageTags: string[]): InterfaceLangu
     return [...languageTags, FALLBACK_LANGUAGE_CODE].flatMap(tag => findInterfaceLanguage(tag) ?? [])[0];
 }
 
+export function isInterfaceLanguage(language: SpokenLanguage): language is InterfaceLanguage {
+    return languagesByCode.has(language.code);
+}
+
 export function findSpokenLanguage(languageTag: string): SpokenLanguage | undefined {
     const subtag = getPrimarySubtag(languageTag);
     return findInterfaceLanguage(languageTag) ?? spokenOnlyEntries.find(({ code }) => code === subtag);

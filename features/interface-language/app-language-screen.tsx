@@ -8,7 +8,7 @@ import { useConfirmation } from '~/components/ui/confirmation';
 import { EmptyState } from '~/components/ui/empty-state';
 import { SearchField } from '~/components/ui/search-field';
 import { Text } from '~/components/ui/text';
-import { resolveInterfaceLanguage, type InterfaceLanguage } from '~/i18n/languages';
+import { isInterfaceLanguage, resolveInterfaceLanguage, type InterfaceLanguage } from '~/i18n/languages';
 import { useAppSelector } from '~/store/hooks';
 import { settingsChanged } from '~/store/settings-slice';
 import { searchLanguages } from '../models/spoken-languages';
@@ -54,7 +54,9 @@ export function AppLanguageScreen(): ReactNode {
         );
     }
 
-    const matches = searchLanguages(query).map(language => ({ language, uiLanguage: language.code }));
+    const matches = searchLanguages(query)
+        .filter(isInterfaceLanguage)
+        .map(language => ({ language, uiLanguage: language.code }));
     const unfilteredSections: CardSection<LanguageOption>[] = [
         {
             title: t('appLanguage.suggested'),
