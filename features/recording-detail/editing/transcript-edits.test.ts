@@ -1,5 +1,5 @@
 import { createTimedSegment } from '~/dev/testing/timed-segment';
-import { mergePair, replaceAllOccurrences, replaceSelection, restorePair, setSegmentText } from './transcript-edits';
+import { assignSpeaker, mergePair, replaceAllOccurrences, replaceSelection, restorePair, setSegmentText } from './transcript-edits';
 
 const first = createTimedSegment('Jon met jon');
 const second = createTimedSegment('Jonathan left', { startMs: 5000 });
@@ -41,6 +41,13 @@ test('replaceAllOccurrences applies a change of case', () => {
     expect(replaceAllOccurrences(segments, first, JON_RANGE, 'JON')[0].text).toBe('JON met JON');
 });
 
+test('replaceAllOccurrences keeps a leading capital in a correction between lowercase words', () => {
+    const segment = createTimedSegment('Fairy times and fairy fares');
+    expect(getTexts(replaceAllOccurrences([segment], segment, { startIndex: 16, endIndex: 21 }, 'ferry'))).toEqual([
+        'Ferry times and ferry fares',
+    ]);
+});
+
 test('setSegmentText keeps text that a job appended after the snapshot', () => {
     const extendedSegment = createTimedSegment('Jon met jon on Friday');
     expect(getTexts(setSegmentText([extendedSegment], first, 'Joan met Jim'))).toEqual(['Joan met Jim on Friday']);
@@ -55,6 +62,11 @@ test.each([
 
 test('restorePair undoes mergePair', () => {
     expect(restorePair(mergePair(segments, first, second), first, second)).toEqual(segments);
+});
+
+test('restorePair keeps a speaker that was assigned after the merge', () => {
+    const [merged] = mergePair(segments, first, second);
+    expect(restorePair(assignSpeaker([merged], merged, 'S2'), first, second)[0].speakerKey).toBe('S2');
 });
 
 test('restorePair throws when text was appended after the merge', () => {

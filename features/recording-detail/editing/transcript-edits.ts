@@ -1,7 +1,9 @@
+import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { mergeSegments, replaceTextRange, splitSegment } from '~/data/segment-operations';
 import type { Segment } from '~/data/tables/segments';
 import { findOccurrences } from '~/features/corrections/word-ranges';
+import { getReplacementText } from '~/utils/replacement-case';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 import { rewriteSegment } from './rewrite-segment';
 
@@ -26,15 +28,8 @@ function replaceSegment(segments: Segment[], snapshot: Segment, transformSegment
     return segments.flatMap(segment => (segment === currentSegment ? transformSegment(segment) : segment));
 }
 
-/** @param ranges Must not overlap. */
-function replaceRanges(segment: Segment, ranges: TextRange[], newText: string): Segment {
-    if (ranges.length === 0) return segment;
-    const descendingRanges = [...ranges].sort((first, second) => second.startIndex - first.startIndex);
-    return descendingRanges.reduce<Segment>((result, range) => replaceTextRange(result, range, newText), { ...segment, edited: true });
-}
-
 export function replaceSelection(segments: Segment[], snapshot: Segment, selection: TextRange, newText: string): Segment[] {
-    return replaceSegment(segments, snapshot, segment => replaceRanges(segment, [selection], newText));
+    return replaceSegment(segments, snapshot, segment => replaceTextRange({ ...segment, edited: true }, selection, newText));
 }
 
 function isStrictlyInside(inner: TextRange, outer: TextRange): boolean {
@@ -55,7 +50,18 @@ export function findSelectionOccurrences(segment: Segment, snapshot: Segment, se
 
 export function replaceAllOccurrences(segments: Segment[], snapshot: Segment, selection: TextRange, newText: string): Segment[] {
     const currentSegment = getCurrentSegment(segments, snapshot);
-    return segments.map(segment => replaceRanges(segment, findSelectionOccurrences(segment, currentSegment, selection, newText), newText));
+    const correction = { originalText: snapshot.text.slice(selection.startIndex, selection.endIndex), replacementText: newText };
+
+    function replaceOccurrence(segment: Segment, range: TextRange): Segment {
+        const replacementText = getReplacementText(correction, segment.text.slice(range.startIndex, range.endIndex));
+        return replaceTextRange({ ...segment, edited: true }, range, replacementText);
+    }
+
+    return segments.map(segment => {
+        const occurrences = findSelectionOccurrences(segment, currentSegment, selection, newText);
+        // Last to first, so that the earlier indexes stay valid.
+        return sortBy(occurrences, ['startIndex']).reduceRight(replaceOccurrence, segment);
+    });
 }
 
 export function setSegmentText(segments: Segment[], snapshot: Segment, text: string): Segment[] {
@@ -83,6 +89,6 @@ export function restorePair(segments: Segment[], firstSnapshot: Segment, secondS
     const mergedSnapshot = mergeSegments(firstSnapshot, secondSnapshot);
     return replaceSegment(segments, mergedSnapshot, segment => {
         if (segment.text !== mergedSnapshot.text) throw new Error(`Segment ${segment.id} changed after the merge`);
-        return [firstSnapshot, secondSnapshot];
+        return assignSpeaker([firstSnapshot, secondSnapshot], firstSnapshot, segment.speakerKey);
     });
 }
