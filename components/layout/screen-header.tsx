@@ -20,8 +20,8 @@ export function navigateBack(): void {
 
 export function TabHeader({ title, children }: HeaderProps): ReactNode {
     return (
-        <View className="min-h-14 flex-row items-center gap-1 pe-4 ps-5">
-            <Text role="heading" variant="title" className="flex-1">
+        <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-1 pe-4 ps-5">
+            <Text role="heading" variant="title" className="max-w-full grow pe-2">
                 {title}
             </Text>
             {children}

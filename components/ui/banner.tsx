@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS, useThemeColors, type Tone } from '~/theme/colors';
+import { TextColumn } from '../layout/text-column';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -23,12 +24,12 @@ export function Banner({ icon, message, tone = 'warning', action, className }: B
         <View
             className={clsx('flex-row flex-wrap items-center justify-end gap-x-3 rounded-card px-4 py-1.5', className)}
             style={{ backgroundColor: colors[background] }}>
-            <View className="min-w-44 flex-1 flex-row items-center gap-3 py-1.5">
+            <TextColumn minWidth={176} className="flex-row items-center gap-3 py-1.5">
                 <Icon icon={icon} color={foreground} />
                 <Text role="alert" aria-live="polite" variant="caption" weight="medium" color={foreground} className="flex-1">
                     {message}
                 </Text>
-            </View>
+            </TextColumn>
             {action && <Button variant="surface" size="small" {...action} />}
         </View>
     );

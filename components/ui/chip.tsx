@@ -19,14 +19,14 @@ export function Chip({ label, icon, isSelected, className, ...pressableProps }: 
         <SpringPressable
             role={isSelected === undefined ? 'button' : 'checkbox'}
             aria-checked={isSelected}
-            className={clsx('min-h-11 min-w-11 max-w-72 justify-center', className)}
+            className={clsx('min-h-11 min-w-11 max-w-72 justify-center py-1', className)}
             contentClassName={clsx(
                 'min-h-9 flex-row items-center justify-center gap-1.5 rounded-chip px-3.5',
                 isSelected ? 'bg-text' : 'bg-surface',
             )}
             {...pressableProps}>
             {icon && <Icon icon={icon} size={15} color={color} />}
-            <Text color={color} numberOfLines={2} className="shrink">
+            <Text color={color} numberOfLines={2} maxFontSizeMultiplier={1.6} className="shrink">
                 {label}
             </Text>
         </SpringPressable>

@@ -52,6 +52,7 @@ export function SearchField({ label, value, onChangeText, onFocus, className, ..
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
+                maxFontSizeMultiplier={1.5}
                 className="min-h-11 min-w-0 flex-1 text-text"
                 style={{ fontSize: TEXT_VARIANTS.body.fontSize, textAlign: I18nManager.isRTL ? 'right' : 'left' }}
                 {...inputProps}

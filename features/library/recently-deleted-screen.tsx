@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, ScreenScrollView, useContentBottomPadding } from '~/components/layout/screen';
 import { StackHeader } from '~/components/layout/screen-header';
+import { TextColumn } from '~/components/layout/text-column';
 import { Button } from '~/components/ui/button';
 import { useConfirmation } from '~/components/ui/confirmation';
 import { EmptyState } from '~/components/ui/empty-state';
@@ -93,9 +94,11 @@ export function RecentlyDeletedScreen(): ReactNode {
             ) : (
                 <>
                     <View className="flex-row flex-wrap items-center justify-end gap-x-4 pb-3 pe-4 ps-5">
-                        <Text variant="caption" color="text-secondary" className="min-w-44 flex-1">
-                            {t('deleted.retention')}
-                        </Text>
+                        <TextColumn minWidth={176}>
+                            <Text variant="caption" color="text-secondary">
+                                {t('deleted.retention')}
+                            </Text>
+                        </TextColumn>
                         <Button
                             variant="surface"
                             size="small"

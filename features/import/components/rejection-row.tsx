@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TextColumn } from '~/components/layout/text-column';
 import { Button } from '~/components/ui/button';
 import { IconTile } from '~/components/ui/icon-tile';
 import { Text } from '~/components/ui/text';
@@ -36,7 +37,7 @@ export function RejectionRow({ rejection }: { rejection: ImportRejection }): Rea
     const isInRecentlyDeleted = duplicate !== undefined && duplicate.deletedAt !== null;
     return (
         <View className="flex-row flex-wrap items-center justify-end gap-x-3 border-t border-control py-2.5">
-            <View className="min-w-52 flex-1 flex-row items-center gap-3">
+            <TextColumn minWidth={208} className="flex-row items-center gap-3">
                 {cause === 'duplicate' ? <IconTile icon={Copy} size={36} /> : <IconTile icon={CircleAlert} tone="danger" size={36} />}
                 <View accessible role="alert" className="flex-1">
                     <Text weight="medium" numberOfLines={1} ellipsizeMode="middle">
@@ -46,7 +47,7 @@ export function RejectionRow({ rejection }: { rejection: ImportRejection }): Rea
                         {isInRecentlyDeleted ? t('importStatus.inRecentlyDeleted') : t(`importRejection.${cause}`)}
                     </Text>
                 </View>
-            </View>
+            </TextColumn>
             {duplicate && <DuplicateButton rejection={rejection} duplicate={duplicate} />}
             {isRetryable(rejection) && (
                 <Button variant="tinted" size="small" label={t('actions.retry')} onPress={() => importer.retryImport(rejection)} />

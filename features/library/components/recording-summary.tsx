@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TextColumn } from '~/components/layout/text-column';
 import { Icon } from '~/components/ui/icon';
 import { Text } from '~/components/ui/text';
 import type { Recording } from '~/data/tables/recordings';
@@ -20,16 +21,18 @@ export function RecordingSummary({ recording }: { recording: Recording }): React
     const bookmarkCount = useAppSelector(state => selectBookmarks(state, recording.id).length);
     return (
         <View className="flex-1 gap-0.5">
-            <View className="flex-row items-center gap-1.5">
-                {recording.isFavorite && (
-                    <View accessible role="img" aria-label={t('library.favorites')}>
-                        <Icon icon={Heart} size={14} color="recording" isFilled />
-                    </View>
-                )}
-                <Text variant="row" numberOfLines={2} className="flex-1">
-                    {recording.title}
-                </Text>
-                <Text variant="caption" color="text-secondary" className="ps-1.5">
+            <View className="flex-row flex-wrap items-center gap-x-3">
+                <TextColumn minWidth={150} className="flex-row items-center gap-1.5">
+                    {recording.isFavorite && (
+                        <View accessible role="img" aria-label={t('library.favorites')}>
+                            <Icon icon={Heart} size={14} color="recording" isFilled />
+                        </View>
+                    )}
+                    <Text variant="row" numberOfLines={2} className="flex-1">
+                        {recording.title}
+                    </Text>
+                </TextColumn>
+                <Text variant="caption" color="text-secondary">
                     {formatTime(recording.createdAt)}
                 </Text>
             </View>

@@ -16,7 +16,7 @@ export function SelectionHeader({ selection, visibleIds }: { selection: Selectio
     return (
         <View className="mb-2 min-h-14 flex-row items-center gap-3 pe-5 ps-3.5">
             <IconButton icon={X} label={t('actions.cancel')} onPress={selection.endSelection} />
-            <Text role="heading" aria-live="polite" variant="heading" className="flex-1">
+            <Text role="heading" aria-live="polite" variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
                 {t('library.selectedCount', { number: formatNumber(selectedCount) })}
             </Text>
             <Button

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { TextColumn } from '~/components/layout/text-column';
 import { Badge } from '~/components/ui/badge';
 import { Button } from '~/components/ui/button';
 import { HighlightedText } from '~/components/ui/highlighted-text';
@@ -26,7 +27,9 @@ function SnippetRow({ badge, text, terms, onPress }: SnippetRowProps): ReactNode
     return (
         <Pressable role="button" onPress={onPress} className="min-h-11 flex-row flex-wrap items-start gap-x-2 py-1 active:opacity-60">
             {badge}
-            <HighlightedText text={snippet} ranges={findTermRanges(snippet, terms)} className="min-w-48 flex-1" />
+            <TextColumn minWidth={192}>
+                <HighlightedText text={snippet} ranges={findTermRanges(snippet, terms)} />
+            </TextColumn>
         </Pressable>
     );
 }
