@@ -10,4 +10,13 @@ export function applyTextInputWorkarounds(): void {
     HTMLElement.prototype.focus = function (options) {
         focus.call(this, { ...options, preventScroll: true });
     };
+
+    // Typing during that animation makes the browser scroll a View with hidden overflow, which a phone never does.
+    document.addEventListener(
+        'scroll',
+        ({ target }) => {
+            if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') target.scrollTop = 0;
+        },
+        { capture: true },
+    );
 }
