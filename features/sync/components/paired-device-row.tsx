@@ -3,6 +3,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TextColumn } from '~/components/layout/text-column';
 import { Button } from '~/components/ui/button';
 import { IconButton } from '~/components/ui/icon-button';
 import { IconTile } from '~/components/ui/icon-tile';
@@ -44,9 +45,9 @@ export function PairedDeviceRow({ device }: { device: PairedDevice }): ReactNode
     const time =
         device.lastSeenAt >= getStartOfDay(nowEpochMs) ? formatTime(device.lastSeenAt) : formatShortDay(device.lastSeenAt, nowEpochMs);
     return (
-        <View testID="paired-device" className="flex-row items-center gap-3 py-3">
+        <View testID="paired-device" className="flex-row flex-wrap items-center justify-end gap-x-3 py-3">
             <IconTile icon={Monitor} tone={status === 'connected' ? 'info' : 'neutral'} />
-            <View className="flex-1">
+            <TextColumn minWidth={90}>
                 <Text variant="row" numberOfLines={2}>
                     {device.name}
                 </Text>
@@ -56,7 +57,7 @@ export function PairedDeviceRow({ device }: { device: PairedDevice }): ReactNode
                         {t(STATUS_LABELS[status].key, { time })}
                     </Text>
                 </View>
-            </View>
+            </TextColumn>
             {status === 'removed' ? (
                 <Button variant="muted" size="small" label={t('audioRemoval.confirm')} onPress={() => sync.unpairDevice(device.id)} />
             ) : (
