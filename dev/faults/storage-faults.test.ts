@@ -1,5 +1,6 @@
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { selectAllRecordings } from '~/store/recordings-slice';
-import { createCaptureApp, getBookmarkOffsets, getNoticeMessages, recordAudio, restartAndRecover } from '../testing/capture-fixtures';
+import { createCaptureApp, getBookmarkOffsets, recordAudio, restartAndRecover } from '../testing/capture-fixtures';
 import { createTestApp } from '../testing/create-test-app';
 import { createModelDownloadFixture } from '../testing/model-download-fixture';
 import { createLibraryBackup, listStoredPaths, listTitles, restoreArchive } from '../testing/transfer-fixtures';

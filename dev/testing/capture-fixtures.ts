@@ -47,7 +47,3 @@ export async function waitForCaptureCleanup(app: TestApp): Promise<void> {
 export function getBookmarkOffsets(app: TestApp, recordingId: string): number[] {
     return selectBookmarks(app.store.getState(), recordingId).map(bookmark => bookmark.offsetMs);
 }
-
-export function getNoticeMessages(app: TestApp): string[] {
-    return app.notices.pendingNotices.getValue().map(notice => notice.message);
-}

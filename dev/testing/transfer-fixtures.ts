@@ -24,10 +24,6 @@ export function listTitles(app: NodeApp): string[] {
     return listRecordings(app).map(recording => recording.title);
 }
 
-export function listNotices(app: NodeApp): string[] {
-    return app.notices.pendingNotices.getValue().map(notice => notice.message);
-}
-
 export function listRejections(app: NodeApp): { name: string; cause: string }[] {
     return app.store.getState().imports.rejections.map(({ file, cause }) => ({ name: file.name, cause }));
 }

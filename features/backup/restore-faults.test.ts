@@ -2,9 +2,9 @@ import { omit } from 'es-toolkit';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { createHash } from 'node:crypto';
 import { createTestApp } from '~/dev/testing/create-test-app';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import {
     createLibraryBackup,
-    listNotices,
     listRecordings,
     listStoredPaths,
     listTitles,
@@ -138,7 +138,7 @@ test('reports a failing database, and leaves no audio without a recording at the
     expect(await restoreArchive(app, archive)).toBe(app.i18n.t('restoreError.interrupted'));
     await app.restart();
 
-    expect(listNotices(app)).toEqual([app.i18n.t('restoreError.interrupted')]);
+    expect(getNoticeMessages(app)).toEqual([app.i18n.t('restoreError.interrupted')]);
     await expectEmptyLibrary();
 });
 
@@ -160,6 +160,6 @@ test('leaves no partial archive when the disk fills during a backup', async () =
     files.beforeOperation = ({ name }) => (files.isDiskFull ||= name === 'computeSha256');
     await app.exporter.shareLibraryBackup();
 
-    expect(listNotices(app)).toEqual([expect.stringMatching(/Not enough space/)]);
+    expect(getNoticeMessages(app)).toEqual([expect.stringMatching(/Not enough space/)]);
     expect(await listStoredPaths(app)).toEqual([audioPath]);
 });

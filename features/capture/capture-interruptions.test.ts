@@ -1,12 +1,6 @@
-import {
-    createCaptureApp,
-    getBookmarkOffsets,
-    getCaptureState,
-    getNoticeMessages,
-    recordAudio,
-    waitForStatus,
-} from '~/dev/testing/capture-fixtures';
+import { createCaptureApp, getBookmarkOffsets, getCaptureState, recordAudio, waitForStatus } from '~/dev/testing/capture-fixtures';
 import type { TestApp } from '~/dev/testing/create-test-app';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { selectAllRecordings } from '~/store/recordings-slice';
 

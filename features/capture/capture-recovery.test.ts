@@ -4,12 +4,12 @@ import { createAdtsStream, FRAME_DURATION_MS } from '~/dev/testing/adts-fixtures
 import {
     createCaptureApp,
     getBookmarkOffsets,
-    getNoticeMessages,
     recordAudio,
     restartAndRecover,
     waitForCaptureCleanup,
 } from '~/dev/testing/capture-fixtures';
 import type { TestApp } from '~/dev/testing/create-test-app';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { createTemporaryDirectory } from '~/dev/testing/test-cleanup';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { selectAllFileTombstones } from '~/store/file-tombstones-slice';

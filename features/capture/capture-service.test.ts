@@ -2,11 +2,11 @@ import {
     createCaptureApp,
     getBookmarkOffsets,
     getCaptureState,
-    getNoticeMessages,
     listCaptureFiles,
     recordAudio,
     waitForCaptureCleanup,
 } from '~/dev/testing/capture-fixtures';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { selectAllRecordings, selectLibraryRecordings } from '~/store/recordings-slice';
 
 describe('start', () => {

@@ -4,12 +4,12 @@ import {
     createCaptureApp,
     getBookmarkOffsets,
     getCaptureState,
-    getNoticeMessages,
     listCaptureFiles,
     recordAudio,
     restartAndRecover,
     waitForStatus,
 } from '~/dev/testing/capture-fixtures';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { StorageFullError } from '~/platform/file-storage';
 import { deleteTombstonedFiles } from '../library/file-deletion';

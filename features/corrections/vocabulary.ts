@@ -1,24 +1,15 @@
-import { orderBy, sortBy, uniq, upperFirst } from 'es-toolkit';
+import { orderBy, sortBy, uniq } from 'es-toolkit';
 import { replaceTextRange } from '~/data/segment-operations';
 import type { Correction } from '~/data/tables/corrections';
 import type { Segment } from '~/data/tables/segments';
 import { getPrimarySubtag } from '~/utils/language-tag';
 import { shiftRange } from '~/utils/text-range';
 import { PhraseMatcher, type PhraseMatch } from './phrase-matcher';
+import { getReplacementText } from './replacement-case';
 import { findOccurrences } from './word-ranges';
 
 /** The most contextual strings that Apple's recognizer accepts. */
 const MAX_HINT_COUNT = 100;
-
-function isLowercase(text: string): boolean {
-    return text === text.toLowerCase();
-}
-
-/** A correction between lowercase words keeps the capital letter at the start of a sentence. Any other is inserted as typed. */
-function getReplacementText({ originalText, replacementText }: Correction, matchedText: string): string {
-    const isCapitalized = !isLowercase(matchedText[0]) && isLowercase(originalText + replacementText);
-    return isCapitalized ? upperFirst(replacementText) : replacementText;
-}
 
 function isExpansion({ originalText, replacementText }: Correction): boolean {
     return findOccurrences(replacementText, originalText).length > 0;

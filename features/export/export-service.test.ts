@@ -2,7 +2,8 @@ import { strFromU8 } from 'fflate';
 import { existsSync } from 'node:fs';
 import { addAnnotatedRecording } from '~/dev/testing/annotated-recording';
 import { createTestApp } from '~/dev/testing/create-test-app';
-import { getSharedPath, listNotices, listStoredPaths, readSharedFile, unzipSharedFile } from '~/dev/testing/transfer-fixtures';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
+import { getSharedPath, listStoredPaths, readSharedFile, unzipSharedFile } from '~/dev/testing/transfer-fixtures';
 import { RESERVED_BYTES } from '~/utils/free-space';
 import { SHARED_FILE_RETENTION_MS } from './export-service';
 
@@ -49,7 +50,7 @@ describe('plain text', () => {
         await app.exporter.shareTranscripts([(await app.addRecording()).id], 'text');
 
         expect(app.platform.shareSheet.sharedFiles).toEqual([]);
-        expect(listNotices(app)).toEqual(['There’s no transcript to share yet.']);
+        expect(getNoticeMessages(app)).toEqual(['There’s no transcript to share yet.']);
     });
 });
 
@@ -100,14 +101,14 @@ describe('audio', () => {
         await app.exporter.shareAudio([removed.id, ferry.id]);
 
         expect(readSharedFile(app).name).toBe('Ferry interview.wav');
-        expect(listNotices(app)).toEqual([app.i18n.t('export.audioMissing')]);
+        expect(getNoticeMessages(app)).toEqual([app.i18n.t('export.audioMissing')]);
     });
 
     test('that would not fit is reported with the missing space', async () => {
         app.platform.files.freeBytes = RESERVED_BYTES + ferry.audioBytes - 3_000_000;
         await app.exporter.shareAudio([ferry.id]);
 
-        expect(listNotices(app)).toEqual([expect.stringMatching(/Free up 3\sMB/)]);
+        expect(getNoticeMessages(app)).toEqual([expect.stringMatching(/Free up 3\sMB/)]);
     });
 });
 
@@ -135,7 +136,7 @@ describe('the temporary file', () => {
         await app.exporter.shareAudio([ferry.id]);
 
         expect(await listStoredPaths(app)).toEqual([ferry.audioPath]);
-        expect(listNotices(app)).toEqual([app.i18n.t('export.failed')]);
+        expect(getNoticeMessages(app)).toEqual([app.i18n.t('export.failed')]);
     });
 
     test('is deleted unshared after a cancellation', async () => {

@@ -3,7 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { SAMPLE_CONVERSATION } from '~/dev/samples/sample-audio';
 import { readSampleFile } from '~/dev/samples/sample-files';
 import { createTestApp } from '~/dev/testing/create-test-app';
-import { createWavFile, importFiles, listNotices, listRejections, listStoredPaths, listTitles } from '~/dev/testing/transfer-fixtures';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
+import { createWavFile, importFiles, listRejections, listStoredPaths, listTitles } from '~/dev/testing/transfer-fixtures';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { StorageFullError } from '~/platform/file-storage';
 import { RESERVED_BYTES } from '~/utils/free-space';
@@ -182,5 +183,5 @@ test('shows a notice when the picker fails', async () => {
     app.platform.filePicker.pickAudioFiles = () => Promise.reject(new Error('No activity found'));
     await app.importer.pickAndImportFiles();
 
-    expect(listNotices(app)).toEqual([app.i18n.t('importRejection.unreadable')]);
+    expect(getNoticeMessages(app)).toEqual([app.i18n.t('importRejection.unreadable')]);
 });

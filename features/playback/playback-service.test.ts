@@ -1,4 +1,5 @@
 import { createTestApp } from '~/dev/testing/create-test-app';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { waitUntil } from '~/dev/testing/wait-until';
 import { recordingsRemoved } from '~/store/recordings-removed';
 import { recordingUpdated } from '~/store/recordings-slice';
@@ -8,7 +9,6 @@ let app;
 let recordingId;
 
 const getPositionMs = () => app.playback.positions.getPosition(recordingId).getValue();
-const getNoticeMessages = () => app.notices.pendingNotices.getValue().map(notice => notice.message);
 
 async function playFor(durationMs, range) {
     await app.playback.playRecording(recordingId, range);
@@ -172,14 +172,14 @@ describe('release', () => {
         await app.audioSession.acquireForCapture();
         await playFor(0);
         expectPlayerReleased();
-        expect(getNoticeMessages()).toEqual(['Stop the current recording to play this one.']);
+        expect(getNoticeMessages(app)).toEqual(['Stop the current recording to play this one.']);
     });
 
     test('reports a missing audio file', async () => {
         await app.platform.files.deletePath(app.getRecording(recordingId).audioPath);
         await playFor(0);
         expectPlayerReleased();
-        expect(getNoticeMessages()).toEqual(['This audio couldn’t be played. Try again.']);
+        expect(getNoticeMessages(app)).toEqual(['This audio couldn’t be played. Try again.']);
     });
 
     test('continues at the same position after a player failure', async () => {

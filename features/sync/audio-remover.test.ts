@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { getNoticeMessages } from '~/dev/testing/capture-fixtures';
+import { getNoticeMessages } from '~/dev/testing/notice-messages';
 import { startLoopbackServer } from '~/dev/testing/scripted-peers';
 import {
     addSyncedRecording,

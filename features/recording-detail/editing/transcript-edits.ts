@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { mergeSegments, replaceTextRange, splitSegment } from '~/data/segment-operations';
 import type { Segment } from '~/data/tables/segments';
+import { getReplacementText } from '~/features/corrections/replacement-case';
 import { findOccurrences } from '~/features/corrections/word-ranges';
-import { getReplacementText } from '~/utils/replacement-case';
 import { hasOverlap, type TextRange } from '~/utils/text-range';
 import { rewriteSegment } from './rewrite-segment';
 

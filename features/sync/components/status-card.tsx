@@ -79,7 +79,7 @@ function PermissionCard(): ReactNode {
     );
 }
 
-/** The card at the top of the Sync tab, for the one thing that needs attention first. */
+/** The card at the top of the Sync tab, for the status with the highest priority. */
 export function StatusCard(): ReactNode {
     const { t } = useTranslation();
     const isPermissionDenied = useAppSelector(state => state.sync.permission === 'denied');
