@@ -54,6 +54,11 @@ it('has every tier 1 language complete', () => {
     expect(incompleteLanguages.map(({ code }) => code)).toEqual([]);
 });
 
+it('has at least 100 strings in every language except Kalaallisut', () => {
+    const sparseLanguages = INTERFACE_LANGUAGES.filter(({ code }) => readLocaleStrings(code).size < 100);
+    expect(sparseLanguages.filter(({ code }) => code !== 'kl')).toEqual([]);
+});
+
 describe('every locale file', () => {
     const locales = INTERFACE_LANGUAGES.map(language => ({ ...language, strings: [...readLocaleStrings(language.code)] }));
 
