@@ -76,3 +76,9 @@ html[dir] :is(input, textarea):placeholder-shown,
 html[dir] :is(input, textarea)::placeholder {
     color: var(--placeholderTextColor);
 }
+
+/* A phone keeps the layout of a covered screen. Without it, a virtualized list measures rows of height 0 and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}
