@@ -1,5 +1,6 @@
 import { pairedDeviceRemoved, pairedDeviceUpdated, selectAllPairedDevices, selectTrustedDevices } from '~/store/paired-devices-slice';
-import { selectRecording } from '~/store/recordings-slice';
+import { recordingUpdated, selectRecording } from '~/store/recordings-slice';
+import { settingsChanged } from '~/store/settings-slice';
 import type { CoreServices } from '../core-services';
 import { AudioRemover } from './audio-remover';
 import { DesktopConnector } from './connection/desktop-connector';
@@ -7,9 +8,9 @@ import { DiscoveryMonitor } from './connection/discovery-monitor';
 import { NativeQueueLease } from './connection/native-queue-lease';
 import { SessionPool } from './connection/session-pool';
 import { SyncIdentity } from './connection/sync-identity';
-import { restoreLocalOnlyChoices } from './local-only-journal';
 import { InvitationList } from './pairing/invitation-list';
 import { PairingController } from './pairing/pairing-controller';
+import { journalRestriction, replayRestrictions, type SyncRestriction } from './restriction-journal';
 import { ResultReceiver } from './results/result-receiver';
 import { InterruptedError, UnpairedError } from './sync-errors';
 import { selectUnqueuedRecordings } from './sync-selectors';
@@ -66,9 +67,9 @@ export class SyncService {
     }
 
     async start(): Promise<void> {
-        await restoreLocalOnlyChoices(this.core);
+        await replayRestrictions(this.core, restriction => this.applyRestriction(restriction));
         const unverifiedDevices = selectAllPairedDevices(this.core.store.getState()).filter(device => !device.isCodeVerified);
-        for (const device of unverifiedDevices) this.unpairDevice(device.id);
+        for (const device of unverifiedDevices) this.removeDevice(device.id);
         this.queue.start();
         this.discovery.start();
         this.core.platform.lifecycle.subscribeToForeground(isForeground => {
@@ -91,6 +92,18 @@ export class SyncService {
     }
 
     unpairDevice(deviceId: string): void {
+        this.removeDevice(deviceId);
+        journalRestriction(this.core, { kind: 'unpaired', id: deviceId }, true);
+    }
+
+    private applyRestriction({ kind, id }: SyncRestriction): void {
+        const { store } = this.core;
+        if (kind === 'local-only') store.dispatch(recordingUpdated({ id, changes: { isLocalOnly: true } }));
+        if (kind === 'unpaired') this.removeDevice(id);
+        if (kind === 'automatic-sync-off') store.dispatch(settingsChanged({ isAutoSyncEnabled: false }));
+    }
+
+    private removeDevice(deviceId: string): void {
         this.sessions.closeWithUnpair(deviceId);
         this.core.store.dispatch(pairedDeviceRemoved(deviceId));
         this.removeDeviceItems(deviceId);
@@ -102,6 +115,7 @@ export class SyncService {
     }
 
     private handleTrustedDevice(deviceId: string): void {
+        journalRestriction(this.core, { kind: 'unpaired', id: deviceId }, false);
         // A desktop repeats its results only after a hello.
         if (this.results.takeIgnoredResultFlag(deviceId)) this.sessions.interruptSession(deviceId);
         this.requestSync();

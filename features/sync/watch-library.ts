@@ -6,7 +6,7 @@ import { selectTrustedDevices } from '~/store/paired-devices-slice';
 import type { RootState } from '~/store/store';
 import { selectSyncItem } from '~/store/sync-items-slice';
 import { watchState } from '~/store/watch-state';
-import { journalLocalOnlyChoice } from './local-only-journal';
+import { AUTOMATIC_SYNC_OFF, journalRestriction } from './restriction-journal';
 import { reapplySpeakerTurns } from './results/apply-result';
 import { canSendAudio, isItemPending } from './sync-rules';
 import { selectRecordingItems } from './sync-selectors';
@@ -54,9 +54,10 @@ function cancelDisallowedTransfers(queue: SyncQueue, changes: RecordingChange[])
 }
 
 function handleRecordingUpdate(core: CoreServices, recording: Recording, previous: Recording): void {
-    // After a failed write the commit still saves the choice. A running capture journals it in its manifest.
-    if (recording.recState === 'saved' && recording.isLocalOnly !== previous.isLocalOnly)
-        journalLocalOnlyChoice(core, recording).catch(noop);
+    // A running capture journals the choice in its manifest.
+    if (recording.recState === 'saved' && recording.isLocalOnly !== previous.isLocalOnly) {
+        journalRestriction(core, { kind: 'local-only', id: recording.id }, recording.isLocalOnly);
+    }
     // After a failed read the segments keep their speakers, and the user can still assign them.
     if (previous.transcriptState === 'running' && recording.transcriptState === 'done') reapplySpeakerTurns(core, recording.id).catch(noop);
 }
@@ -64,8 +65,10 @@ function handleRecordingUpdate(core: CoreServices, recording: Recording, previou
 /** Keeps the queue consistent with the recordings and isAutoSyncEnabled. An action that changes neither costs two comparisons. */
 export function watchLibrary(core: CoreServices, queue: SyncQueue, worker: SyncWorker): void {
     function handleStateChange(state: RootState, previousState: RootState): void {
-        if (previousState.settings.isAutoSyncEnabled && !state.settings.isAutoSyncEnabled) {
-            queue.removeItems(item => item.isAutomatic && item.state !== 'done');
+        const { isAutoSyncEnabled } = state.settings;
+        if (isAutoSyncEnabled !== previousState.settings.isAutoSyncEnabled) {
+            if (state.app.startupState === 'ready') journalRestriction(core, AUTOMATIC_SYNC_OFF, !isAutoSyncEnabled);
+            if (!isAutoSyncEnabled) queue.removeItems(item => item.isAutomatic && item.state !== 'done');
         }
         if (state.recordings === previousState.recordings) return;
         const changes = listRecordingChanges(state, previousState);
